@@ -1,0 +1,29 @@
+import { withDangerousMod, type ConfigPlugin } from 'expo/config-plugins';
+import { mkdir, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+
+const RELEASE_MANIFEST = `<manifest xmlns:android="http://schemas.android.com/apk/res/android"
+    xmlns:tools="http://schemas.android.com/tools">
+  <uses-permission android:name="android.permission.INTERNET" tools:node="remove"/>
+</manifest>
+`;
+
+/**
+ * Removes the INTERNET permission from Android release builds. `android.blockedPermissions` would
+ * also remove it from debug builds, which need it to reach Metro.
+ */
+const withOfflineRelease: ConfigPlugin = config =>
+  withDangerousMod(config, [
+    'android',
+    async androidConfig => {
+      const releaseDirectory = path.join(
+        androidConfig.modRequest.platformProjectRoot,
+        'app/src/release',
+      );
+      await mkdir(releaseDirectory, { recursive: true });
+      await writeFile(path.join(releaseDirectory, 'AndroidManifest.xml'), RELEASE_MANIFEST);
+      return androidConfig;
+    },
+  ]);
+
+export default withOfflineRelease;
