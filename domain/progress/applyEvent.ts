@@ -1,6 +1,7 @@
 import type { ProgressEvent } from '../types/events';
 import type { Progress } from '../types/progress';
 import { applyAnswerRecorded, applyBookmarkChanged } from './answers';
+import { createProgress } from './createProgress';
 import { applyDailyGoalChanged } from './days';
 import { applyLessonCardViewed, applyLessonCompleted } from './lessons';
 import { applyMockQuestionEvent, applyMockStarted, applyMockSubmitted } from './mocks';
@@ -42,4 +43,10 @@ export function applyEvent(progress: Progress, event: ProgressEvent): void {
       break;
   }
   progress.eventCount += 1;
+}
+
+export function replayEvents(events: readonly ProgressEvent[]): Progress {
+  const progress = createProgress();
+  for (const event of events) applyEvent(progress, event);
+  return progress;
 }

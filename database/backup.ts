@@ -1,0 +1,56 @@
+import { z } from 'zod';
+
+import type { ProgressEvent } from '../domain/types/events';
+import type { Settings } from '../domain/types/settings';
+import { createRecordDecoder, getSchemaVersion, type Migration, MIGRATIONS } from './migrations';
+import { parseJson } from './parseJson';
+import { versionedSchema } from './schemas';
+
+export const MAX_BACKUP_MEGABYTES = 50;
+export const MAX_BACKUP_BYTES = MAX_BACKUP_MEGABYTES * 1_000_000;
+
+const BACKUP_FORMAT = 'subcool-608-backup';
+
+const formatSchema = z.object({ format: z.literal(BACKUP_FORMAT) });
+const envelopeSchema = versionedSchema.extend({
+  exportedAt: z.iso.datetime(),
+  settings: z.unknown(),
+  events: z.array(z.unknown()),
+});
+
+/** A backup never holds the entitlement: only the store can grant one. */
+export type Backup = { exportedAt: string; settings: Settings; events: ProgressEvent[] };
+
+export type BackupFault = 'empty' | 'foreign' | 'truncated' | 'newerVersion' | 'damaged';
+
+export type BackupParseResult = { backup: Backup } | { fault: BackupFault };
+
+export function serializeBackup(backup: Backup): string {
+  const schemaVersion = getSchemaVersion(MIGRATIONS);
+  return JSON.stringify({ format: BACKUP_FORMAT, schemaVersion, ...backup });
+}
+
+export function parseBackup(
+  fileText: string,
+  migrations: readonly Migration[] = MIGRATIONS,
+): BackupParseResult {
+  // `trim` also removes a byte-order mark.
+  const text = fileText.trim();
+  if (text === '') return { fault: 'empty' };
+
+  const json = parseJson(text);
+  if (json === undefined) return { fault: text.includes(BACKUP_FORMAT) ? 'truncated' : 'foreign' };
+  if (!formatSchema.safeParse(json).success) return { fault: 'foreign' };
+
+  const storedVersion = versionedSchema.safeParse(json).data?.schemaVersion ?? 0;
+  if (storedVersion > getSchemaVersion(migrations)) return { fault: 'newerVersion' };
+
+  const envelope = envelopeSchema.safeParse(json).data;
+  if (!envelope) return { fault: 'damaged' };
+
+  const decoder = createRecordDecoder(storedVersion, migrations);
+  const settings = decoder.decodeSettings(envelope.settings);
+  const events = envelope.events.map(decoder.decodeEvent);
+  if (!settings || !events.every(event => event !== undefined)) return { fault: 'damaged' };
+  return { backup: { exportedAt: envelope.exportedAt, settings, events } };
+}
