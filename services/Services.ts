@@ -1,0 +1,37 @@
+import type { ComponentType } from 'react';
+
+import type { KeyValueStorage } from '../database/keyValueStorage';
+import type { DigestFunction } from '../database/snapshot';
+import type { RandomSource } from '../domain/random';
+import type { Appearance, Locale } from '../domain/types/settings';
+import type { BackupFileService } from './backupFiles/BackupFileService';
+import type { ReminderService } from './reminders/ReminderService';
+import type { TimePickerProps } from './timePicker/TimePickerProps';
+
+export type Clock = {
+  /** Wall-clock epoch time. It can jump in either direction. */
+  getTimeMs(): number;
+  /** A reading that never moves backward, for durations. */
+  getMonotonicMs(): number;
+};
+
+export type HapticKind = 'selection' | 'success' | 'error';
+
+/** Everything that the app takes from the device. An entry point builds it and passes it to App. */
+export type Services = {
+  storage: KeyValueStorage;
+  reminders: ReminderService;
+  backupFiles: BackupFileService;
+  TimePicker: ComponentType<TimePickerProps>;
+  clock: Clock;
+  random: RandomSource;
+  digestText: DigestFunction;
+  createId(): string;
+  getDeviceLocale(): Locale;
+  playHaptic(kind: HapticKind): void;
+  /** Makes native controls, such as the keyboard and the time picker, follow the app's setting. */
+  applyAppearance(appearance: Appearance): void;
+  /** Opens `url` in another app. Rejects when none can handle it. */
+  openUrl(url: string): Promise<void>;
+  logError(message: string, cause?: unknown): void;
+};
