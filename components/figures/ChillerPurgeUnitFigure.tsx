@@ -68,7 +68,7 @@ export function ChillerPurgeUnitFigure(): ReactElement {
       <Box x={122} y={38} width={76} height={48} radius={9} fill="none" />
       <Particles points="142,47 154,45 166,47 178,46" accent="purple" />
       <Label x={160} y={65} title="Purge unit" />
-      <Arrow points="160,26 160,12 138,12" accent="purple" />
+      <Arrow points="160,26 160,12 128,12" accent="purple" />
 
       <StepLabel
         x={204}
@@ -78,10 +78,10 @@ export function ChillerPurgeUnitFigure(): ReactElement {
         title="Air and vapor"
         text="are drawn off"
       />
-      <Label x={289} y={128} text={'Air gathers\nat the top'} />
+      <Label x={289} y={114} text={'Air\ngathers\non top'} />
       <Leader points="289,148 289,156 266,179" />
-      <StepLabel x={34} y={16} step={2} accent="purple" title="Air is vented" />
-      <StepLabel x={34} y={52} step={3} accent="blue" title="Refrigerant" text="is returned" />
+      <StepLabel x={22} y={16} step={2} accent="purple" title="Air is vented" />
+      <StepLabel x={22} y={52} step={3} accent="blue" title="Refrigerant" text="is returned" />
     </Canvas>
   );
 }

@@ -31,8 +31,8 @@ export function VaporRecoveryFigure(): ReactElement {
       <Label x={42} y={238} title="Appliance" />
       <Label x={121} y={133} anchor="start" text="Filter-drier" />
       <StepLabel
-        x={122}
-        y={174}
+        x={1}
+        y={52}
         step={1}
         accent="blue"
         title="Vapor leaves"
