@@ -8,7 +8,7 @@ import { Panel } from './parts/Panel';
 import { ValueLabel } from './parts/ValueLabel';
 import { usePalette } from '../../hooks/usePalette';
 
-/** 40 CFR 82.157(c)(2). */
+/** 40 CFR 82.157(c)(2) and 84.106(c)(2). */
 const LEAK_RATE_LIMITS = [
   { percent: 10, equipment: 'Comfort cooling\nand other' },
   { percent: 20, equipment: 'Commercial\nrefrigeration' },
@@ -25,7 +25,7 @@ export function LeakRepairTimelineFigure(): ReactElement {
 
   return (
     <Canvas height={260}>
-      <Label x={160} y={13} title="Yearly leak limits, 50 lb or more of a CFC or HCFC" />
+      <Label x={160} y={13} title="Yearly leak limits for covered appliances" />
       {LEAK_RATE_LIMITS.map(({ percent, equipment }, index) => (
         <G key={percent} transform={`translate(${index * 108} 22)`}>
           <Panel x={0} y={0} width={104} height={60} accent="red" />
