@@ -1,0 +1,44 @@
+import { OPTION_COUNT, type Question, type Unit } from '../domain/types/content';
+
+const REQUIRED_TEXT_FIELDS = ['id', 'stem', 'explanation', 'citation'] as const;
+
+function isText(value: unknown): value is string {
+  return typeof value === 'string' && value.trim() !== '';
+}
+
+function isOptionList(value: unknown, isEntry: (entry: unknown) => boolean): boolean {
+  return Array.isArray(value) && value.length === OPTION_COUNT && value.every(isEntry);
+}
+
+function isOptionIndex(value: unknown): boolean {
+  return typeof value === 'number' && Number.isInteger(value) && value >= 0 && value < OPTION_COUNT;
+}
+
+/**
+ * Describes why `record` cannot be shown as a question, or returns null when it can. This runs on
+ * every question at start-up, where a zod schema would cost about 30 times as much.
+ */
+export function findQuestionFault(
+  record: unknown,
+  unitsById: ReadonlyMap<string, Unit>,
+): string | null {
+  if (typeof record !== 'object' || record === null) return 'the record is not an object';
+  const question: Partial<Record<keyof Question, unknown>> = record;
+
+  const emptyField = REQUIRED_TEXT_FIELDS.find(field => !isText(question[field]));
+  if (emptyField) return `${emptyField} is not a non-empty string`;
+  if (!isOptionList(question.options, isText)) {
+    return `options is not ${OPTION_COUNT} non-empty strings`;
+  }
+  if (!isOptionIndex(question.correctIndex)) {
+    return `correctIndex ${String(question.correctIndex)} is not an index into options`;
+  }
+  if (!isOptionList(question.optionRationales, entry => entry === null || isText(entry))) {
+    return `optionRationales is not ${OPTION_COUNT} strings or nulls`;
+  }
+  const unit = unitsById.get(String(question.topic));
+  if (!unit || unit.sectionId !== question.sectionId) {
+    return `topic ${String(question.topic)} is not a unit of section ${String(question.sectionId)}`;
+  }
+  return null;
+}

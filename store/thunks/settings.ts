@@ -1,0 +1,12 @@
+import { settingsChanged } from '../slices/settingsSlice';
+import type { AppThunk } from '../types';
+import { appendEvent, readEventContext } from './events';
+
+/** Changes the goal and re-evaluates today. `openDatabase` relies on the event coming first. */
+export function changeDailyGoal(dailyGoal: number): AppThunk {
+  return dispatch => {
+    const { date } = dispatch(readEventContext());
+    dispatch(appendEvent({ type: 'dailyGoalChanged', date, dailyGoal }));
+    dispatch(settingsChanged({ dailyGoal }));
+  };
+}

@@ -1,0 +1,16 @@
+import type { ThunkAction, UnknownAction } from '@reduxjs/toolkit';
+
+import type { Catalog } from '../content/catalog';
+import type { Database } from '../database/Database';
+import type { Services } from '../services/Services';
+import type { sliceReducers } from './sliceReducers';
+
+type SliceReducers = typeof sliceReducers;
+
+export type RootState = { [Name in keyof SliceReducers]: ReturnType<SliceReducers[Name]> } & {
+  catalog: Catalog;
+};
+
+export type ThunkContext = { services: Services; database: Database };
+
+export type AppThunk<Result = void> = ThunkAction<Result, RootState, ThunkContext, UnknownAction>;
