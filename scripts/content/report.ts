@@ -23,7 +23,7 @@ import {
 import { findBrokenFigureReferences, findBrokenReferences } from './checks/references';
 import { assertKnownValues, runCommand } from './commandLine';
 import { type Pack, readPack } from './pack/readPack';
-import type { Lesson, Question } from './pack/schemas';
+import type { Lesson, Question } from '../../domain/types/content';
 
 function formatPercent(share: number): string {
   return `${(share * 100).toFixed(1)}%`;
@@ -70,7 +70,7 @@ function printLessonStatistics(lessons: readonly Lesson[]): void {
 }
 
 function printQuestionStatistics(questions: readonly Question[]): void {
-  const formatCount = (predicate: (question: Question) => boolean) => {
+  const formatCount = (predicate: (question: Question) => boolean): string => {
     const matchCount = questions.filter(predicate).length;
     return `${matchCount} (${formatPercent(matchCount / questions.length)})`;
   };
@@ -118,7 +118,7 @@ runCommand(() => {
   );
   assertKnownValues('cue', values.cue, Object.keys(GUESSING_STRATEGIES));
 
-  const isSelected = (unitId: string) => unitIds.length === 0 || unitIds.includes(unitId);
+  const isSelected = (unitId: string): boolean => unitIds.length === 0 || unitIds.includes(unitId);
   const lessons = pack.lessons.filter(({ unitId }) => isSelected(unitId));
   const questions = pack.questions.filter(({ topic }) => isSelected(topic));
 

@@ -1,5 +1,5 @@
-import type { Pack } from '../pack/readPack';
 import unitTargets from './unitTargets.json';
+import type { Pack } from '../pack/readPack';
 
 /** Compares each unit's questions, lessons and objectives with `unitTargets.json`. */
 export function findCoverageFaults(pack: Pack): string[] {

@@ -1,5 +1,5 @@
-import { OPTION_COUNT, type Question } from '../pack/schemas';
 import type { GuessingStrategy } from './guessingStrategies';
+import { OPTION_COUNT, type Question } from '../../../domain/types/content';
 
 export const GUESSING_SCORE_LIMIT = 0.32;
 

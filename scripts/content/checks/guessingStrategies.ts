@@ -1,5 +1,5 @@
-import type { Question } from '../pack/schemas';
 import { calculateSimilarity, countSharedKeywords, extractKeywords } from './text';
+import type { Question } from '../../../domain/types/content';
 
 type Prompt = Pick<Question, 'stem' | 'options'>;
 

@@ -1,4 +1,4 @@
-import type { Lesson } from '../pack/schemas';
+import type { Lesson } from '../../../domain/types/content';
 
 const FIGURE_PATTERN = /!\[[^\]]*\]\(figure:([^)]*)\)/g;
 

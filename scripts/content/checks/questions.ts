@@ -1,5 +1,5 @@
-import type { Question } from '../pack/schemas';
 import { calculateSimilarity, extractKeywords } from './text';
+import type { Question } from '../../../domain/types/content';
 
 export const NEGATIVE_STEM_SHARE_LIMIT = 0.05;
 export const MINIMUM_FLAMMABLE_COUNT = 45;

@@ -1,7 +1,7 @@
+import { extractFigureIds } from './lessons';
+import type { Lesson, Question } from '../../../domain/types/content';
 import { getFigureSourcePath } from '../pack/files';
 import type { Pack } from '../pack/readPack';
-import type { Lesson, Question } from '../pack/schemas';
-import { extractFigureIds } from './lessons';
 
 export function findDuplicates<T>(values: readonly T[]): T[] {
   return values.filter((value, index) => values.indexOf(value) !== index);

@@ -13,21 +13,17 @@ import {
   saturationTableSchema,
 } from './referenceSchemas';
 import {
-  type Citation,
   citationSchema,
   type Figure,
   figureSchema,
-  type Lesson,
   lessonSchema,
   type Manifest,
   manifestSchema,
-  type Question,
   questionSchema,
-  type Section,
   sectionSchema,
-  type Unit,
   unitSchema,
 } from './schemas';
+import type { Citation, Lesson, Question, Section, Unit } from '../../../domain/types/content';
 
 /** `source` is the component's code, or undefined when its file is missing. */
 export type FigureWithSource = Figure & { source: string | undefined };

@@ -1,10 +1,10 @@
 import { z } from 'zod';
 
-export const OPTION_COUNT = 4;
+import { OPTION_COUNT, SECTION_IDS } from '../../../domain/types/content';
 
 export const textSchema = z.string().regex(/\S/, 'must not be blank');
 export const idSchema = z.string().regex(/^[a-z0-9]+(-[a-z0-9]+)*$/);
-export const sectionIdSchema = z.enum(['core', 't1', 't2', 't3']);
+export const sectionIdSchema = z.enum(SECTION_IDS);
 
 const orderSchema = z.int().positive();
 const contentVersionSchema = z.string().regex(/^\d{4}\.\d+$/);
@@ -82,9 +82,4 @@ export const figureSchema = z.strictObject({
 });
 
 export type Manifest = z.infer<typeof manifestSchema>;
-export type Section = z.infer<typeof sectionSchema>;
-export type Unit = z.infer<typeof unitSchema>;
-export type Question = z.infer<typeof questionSchema>;
-export type Lesson = z.infer<typeof lessonSchema>;
-export type Citation = z.infer<typeof citationSchema>;
 export type Figure = z.infer<typeof figureSchema>;

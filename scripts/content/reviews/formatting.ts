@@ -1,7 +1,8 @@
-import { getFigureSourcePath } from '../pack/files';
-import type { Figure, Lesson, Question } from '../pack/schemas';
 import { shuffleOptions } from './hashing';
 import { OPTION_LETTERS, type ReviewRecord } from './schemas';
+import type { Lesson, Question } from '../../../domain/types/content';
+import { getFigureSourcePath } from '../pack/files';
+import type { Figure } from '../pack/schemas';
 
 /** Formats the stem and the shuffled options, with nothing that identifies the key. */
 export function formatBlindQuestion(question: Question): string {

@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 
+import type { Question } from '../../../domain/types/content';
 import type { FigureWithSource } from '../pack/readPack';
-import type { Question } from '../pack/schemas';
 
 const HASH_LENGTH = 16;
 

@@ -1,8 +1,8 @@
-import type { Pack } from '../pack/readPack';
-import type { Question } from '../pack/schemas';
 import { formatBlindQuestion, formatFigure, formatLesson, formatQuestion } from './formatting';
 import { hashFigure, hashForBlindSolve, hashForSourceCheck } from './hashing';
 import type { ReviewKind } from './schemas';
+import type { Question } from '../../../domain/types/content';
+import type { Pack } from '../pack/readPack';
 
 export type ReviewItem = {
   itemId: string;

@@ -1,7 +1,5 @@
 import path from 'node:path';
 
-import { findDuplicates } from '../checks/references';
-import type { Pack } from '../pack/readPack';
 import { shuffleOptions } from './hashing';
 import {
   type BlindSolveItem,
@@ -19,6 +17,8 @@ import {
   sourceCheckEntrySchema,
 } from './schemas';
 import { readReviewFile, REVIEWS_DIRECTORY, writeReviewFile } from './storage';
+import { findDuplicates } from '../checks/references';
+import type { Pack } from '../pack/readPack';
 
 type ReviewResult = Pick<ReviewRecord, 'verdict' | 'answer' | 'secondDefensible' | 'note'>;
 
@@ -77,7 +77,7 @@ function evaluateEntries(
 
 /** Appends `newRecord` and drops the pass that it supersedes. Failed records are retained. */
 function appendRecord(records: readonly ReviewRecord[], newRecord: ReviewRecord): ReviewRecord[] {
-  const isSuperseded = ({ itemId, kind, verdict }: ReviewRecord) =>
+  const isSuperseded = ({ itemId, kind, verdict }: ReviewRecord): boolean =>
     itemId === newRecord.itemId && kind === newRecord.kind && verdict === 'pass';
   return [...records.filter(record => !isSuperseded(record)), newRecord];
 }

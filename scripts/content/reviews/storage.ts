@@ -1,8 +1,8 @@
 import fs from 'node:fs';
 import path from 'node:path';
 
-import { listJsonFiles, PROJECT_DIRECTORY, readOptionalFile } from '../pack/files';
 import { type ReviewRecord, reviewRecordSchema } from './schemas';
+import { listJsonFiles, PROJECT_DIRECTORY, readOptionalFile } from '../pack/files';
 
 export const REVIEWS_DIRECTORY = path.join(PROJECT_DIRECTORY, 'content/reviews');
 
