@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import type { Generation } from './keys';
 import { MOCK_SECTION_SIZE } from '../domain/mockDraw';
 import { OPTION_COUNT, SECTION_IDS } from '../domain/types/content';
 import { type Entitlement, TIERS } from '../domain/types/entitlement';
@@ -7,7 +8,6 @@ import type { ProgressEvent } from '../domain/types/events';
 import type { MockAttempt } from '../domain/types/mock';
 import { ANSWER_MODES } from '../domain/types/progress';
 import { APPEARANCES, LOCALES, type Settings, TARGETS } from '../domain/types/settings';
-import type { Generation } from './keys';
 
 /** Content ids become object keys. The required hyphen rules out names such as `constructor`. */
 const contentId = z.string().regex(/^[a-z0-9]+-[a-z0-9-]+$/);
@@ -38,6 +38,7 @@ export const entitlementSchema: z.ZodType<Entitlement> = z.object({
   tier: z.enum(TIERS),
   expiresAt: dateTime.nullable(),
   lastVerifiedAt: dateTime,
+  lifetimeAbsence: z.object({ answerCount: count, firstAnswerAt: dateTime }).optional(),
 });
 
 function hasEntryPerQuestion(attempt: MockAttempt): boolean {

@@ -5,6 +5,8 @@ export type Entitlement = {
   tier: Tier;
   expiresAt: string | null;
   lastVerifiedAt: string;
+  /** The consecutive online Play answers that did not list a cached lifetime purchase. */
+  lifetimeAbsence?: { answerCount: number; firstAnswerAt: string };
 };
 
 /** The entitlement of an installation that the store has never answered. */
