@@ -4,7 +4,10 @@ import { estimatePassProbability, getPassOutlook, type PassEstimate } from './pa
 import { calculateReadiness, type Readiness } from './readiness';
 import type { SectionProgress } from './types/progress';
 
-/** `book`, or the first condition for booking that the section does not meet. */
+/**
+ * `book`, or the first condition for booking that the section does not meet. `estimateTooLow`
+ * includes a null estimate, which means that there are too few recent answers.
+ */
 export type BookingAdvice =
   'needsMocks' | 'scoreTooLow' | 'latestMockFailed' | 'estimateTooLow' | 'book';
 

@@ -31,7 +31,6 @@ export function applyGradedAnswer(progress: Progress, answer: GradedAnswer, date
 
   const previous = stat.review && {
     daysAgo: countDaysSinceReview(stat.review, date),
-    correct: stat.lastCorrect,
     attemptCount: stat.attempts,
   };
   const observation = { correct, mode, trueFalse, date, previous };
