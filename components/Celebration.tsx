@@ -1,0 +1,58 @@
+import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, {
+  Easing,
+  type SharedValue,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+
+import type { AccentName } from '../consts/palette';
+import { usePalette } from '../hooks/usePalette';
+
+const DURATION_MS = 1100;
+const SPARK_COUNT = 14;
+const SPARK_DISTANCE = 72;
+const SPARK_ACCENTS: AccentName[] = ['green', 'yellow', 'blue', 'rose', 'orange', 'purple', 'teal'];
+
+function Spark({
+  index,
+  progress,
+}: {
+  index: number;
+  progress: SharedValue<number>;
+}): ReactElement {
+  const { fill } = usePalette().accents[SPARK_ACCENTS[index % SPARK_ACCENTS.length] ?? 'green'];
+  const distance = SPARK_DISTANCE * (index % 2 === 0 ? 1 : 0.75);
+  const animatedStyle = useAnimatedStyle(() => ({
+    opacity: 1 - progress.get() ** 4,
+    transform: [
+      { rotate: `${(index * 360) / SPARK_COUNT}deg` },
+      { translateY: -distance * progress.get() },
+    ],
+  }));
+  return <Animated.View style={[styles.spark, { backgroundColor: fill }, animatedStyle]} />;
+}
+
+/** Bursts sparks from behind `children` once. With Reduce Motion the timing ends at once. */
+export function Celebration({ children }: { children: ReactNode }): ReactElement {
+  const progress = useSharedValue(0);
+  useEffect(() => {
+    progress.set(withTiming(1, { duration: DURATION_MS, easing: Easing.out(Easing.cubic) }));
+  }, [progress]);
+
+  return (
+    <View style={styles.container}>
+      {Array.from({ length: SPARK_COUNT }, (_, index) => (
+        <Spark key={index} index={index} progress={progress} />
+      ))}
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { alignItems: 'center', justifyContent: 'center' },
+  spark: { borderRadius: 3, height: 11, position: 'absolute', width: 5 },
+});

@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { calculateLevelStartXp } from '../domain/xp';
+import { LabelledBar } from './LabelledBar';
+
+export function LevelBar({ level, xp }: { level: number; xp: number }): ReactElement {
+  const { t } = useTranslation();
+  const startXp = calculateLevelStartXp(level);
+  const nextXp = calculateLevelStartXp(level + 1);
+  return (
+    <LabelledBar
+      label={t('common.level', { level })}
+      value={t('common.levelXp', { xp, nextXp })}
+      fraction={(xp - startXp) / (nextXp - startXp)}
+      accent="purple"
+    />
+  );
+}

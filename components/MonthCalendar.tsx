@@ -1,0 +1,89 @@
+import { addMonths } from 'date-fns/addMonths';
+import { parseISO } from 'date-fns/parseISO';
+import { setDay } from 'date-fns/setDay';
+import ChevronLeftIcon from 'lucide-react-native/icons/chevron-left';
+import ChevronRightIcon from 'lucide-react-native/icons/chevron-right';
+import { createContext, type ReactElement, useContext, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Calendar, type DateData } from 'react-native-calendars';
+
+import { spacing } from '../consts/layout';
+import { type LocalDate, toLocalDate } from '../domain/localDate';
+import { usePalette } from '../hooks/usePalette';
+import { AppText } from './AppText';
+import { RoundButton } from './RoundButton';
+import { Row } from './Stack';
+
+type DayRenderer = (date: LocalDate) => ReactElement;
+
+const WEEKDAY_INDEXES = [0, 1, 2, 3, 4, 5, 6];
+
+/** The calendar memoizes its days by their marking, so the renderer reaches them by context. */
+const DayRendererContext = createContext<DayRenderer | null>(null);
+
+function DayCell({ date }: { date?: DateData }): ReactElement | null {
+  const renderDay = useContext(DayRendererContext);
+  return date && renderDay ? renderDay(date.dateString) : null;
+}
+
+function WeekdayRow(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View aria-hidden style={styles.weekdays}>
+      {WEEKDAY_INDEXES.map(dayIndex => (
+        <AppText key={dayIndex} variant="small" tone="secondary" centered style={styles.weekday}>
+          {t('common.weekday', { date: setDay(0, dayIndex) })}
+        </AppText>
+      ))}
+    </View>
+  );
+}
+
+type Props = { initialDate: LocalDate; renderDay: DayRenderer };
+
+/** A themed month view with labels in the interface language. */
+export function MonthCalendar({ initialDate, renderDay }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { card } = usePalette();
+  const [monthOffset, setMonthOffset] = useState(0);
+  const month = addMonths(parseISO(initialDate), monthOffset);
+
+  return (
+    <View>
+      <Row spread>
+        <RoundButton
+          icon={ChevronLeftIcon}
+          label={t('common.previousMonth')}
+          onPress={() => setMonthOffset(monthOffset - 1)}
+        />
+        <AppText variant="heading" centered aria-live="polite">
+          {t('common.month', { date: month })}
+        </AppText>
+        <RoundButton
+          icon={ChevronRightIcon}
+          label={t('common.nextMonth')}
+          onPress={() => setMonthOffset(monthOffset + 1)}
+        />
+      </Row>
+      <DayRendererContext value={renderDay}>
+        <Calendar
+          // The calendar reads its theme only when it mounts.
+          key={card}
+          initialDate={toLocalDate(month)}
+          hideExtraDays
+          customHeader={WeekdayRow}
+          dayComponent={DayCell}
+          theme={{ calendarBackground: card, weekVerticalMargin: 0 }}
+          style={styles.calendar}
+        />
+      </DayRendererContext>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  calendar: { paddingLeft: 0, paddingRight: 0 },
+  weekday: { flex: 1 },
+  weekdays: { flexDirection: 'row', paddingBottom: spacing.xs, paddingTop: spacing.md },
+});

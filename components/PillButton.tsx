@@ -1,0 +1,60 @@
+import { Button } from '@rneui/themed';
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+
+import { getToneColor, type Tone } from '../consts/tones';
+import { usePalette } from '../hooks/usePalette';
+import { Icon } from './Icon';
+
+type Variant = 'primary' | 'secondary' | 'destructive';
+
+export type ButtonAction = { title: string; onPress: () => void };
+
+type Props = ButtonAction & {
+  variant?: Variant;
+  icon?: LucideIcon;
+  /** The accessible name, when `title` alone is ambiguous on its screen. */
+  label?: string;
+  disabled?: boolean;
+  loading?: boolean;
+};
+
+const TONES: Record<Variant, Tone> = {
+  primary: 'onPrimary',
+  secondary: 'default',
+  destructive: 'inverse',
+};
+
+export function PillButton({
+  title,
+  onPress,
+  variant = 'primary',
+  icon,
+  label = title,
+  disabled,
+  loading,
+}: Props): ReactElement {
+  const palette = usePalette();
+  const fills = {
+    primary: palette.primary,
+    secondary: palette.card,
+    destructive: palette.accents.red.text,
+  };
+  const backgroundColor = fills[variant];
+  const borderColor = variant === 'secondary' ? palette.outline : backgroundColor;
+  const tone = disabled ? 'secondary' : TONES[variant];
+  const color = getToneColor(palette, tone);
+  return (
+    <Button
+      aria-label={label}
+      title={title}
+      icon={icon && <Icon icon={icon} tone={tone} size={18} />}
+      onPress={() => onPress()}
+      disabled={disabled}
+      loading={loading}
+      loadingProps={{ color, 'aria-label': label }}
+      buttonStyle={{ backgroundColor, borderColor }}
+      titleStyle={{ color }}
+    />
+  );
+}

@@ -1,0 +1,47 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { AreaStyle } from '../consts/areas';
+import { DIALOG_MAX_WIDTH, spacing } from '../consts/layout';
+import { AppText } from './AppText';
+import { Celebration } from './Celebration';
+import { IconDisc } from './IconDisc';
+import { Stack } from './Stack';
+
+type Props = AreaStyle & {
+  title: string;
+  message?: string;
+  /** Plays the celebration around the icon once. */
+  celebrates?: boolean;
+  children?: ReactNode;
+};
+
+/** The centered icon, title and message of an empty, locked, error or finished state. */
+export function StateMessage({
+  icon,
+  accent,
+  title,
+  message,
+  celebrates,
+  children,
+}: Props): ReactElement {
+  const disc = <IconDisc icon={icon} accent={accent} size={68} />;
+  return (
+    <Stack centered gap="sm" style={styles.container}>
+      {celebrates ? <Celebration>{disc}</Celebration> : disc}
+      <AppText role="heading" variant="number" centered>
+        {title}
+      </AppText>
+      {message !== undefined && (
+        <AppText tone="secondary" centered>
+          {message}
+        </AppText>
+      )}
+      {children}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { alignSelf: 'center', maxWidth: DIALOG_MAX_WIDTH, padding: spacing.lg },
+});

@@ -1,0 +1,54 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '../AppText';
+import { ButtonRow } from '../ButtonRow';
+import { PillButton } from '../PillButton';
+import { Dialog } from './Dialog';
+
+type Props = {
+  title: string;
+  message?: string;
+  confirmTitle: string;
+  cancelTitle?: string;
+  isDestructive?: boolean;
+  isConfirmDisabled?: boolean;
+  isBusy?: boolean;
+  onConfirm: () => void;
+  onCancel: () => void;
+  children?: ReactNode;
+};
+
+export function ConfirmDialog(props: Props): ReactElement {
+  const { title, message, confirmTitle, cancelTitle, isBusy, onConfirm, onCancel, children } =
+    props;
+  const { t } = useTranslation();
+  const footer = (
+    <ButtonRow>
+      <PillButton
+        variant="secondary"
+        title={cancelTitle ?? t('common.cancel')}
+        disabled={isBusy}
+        onPress={onCancel}
+      />
+      <PillButton
+        variant={props.isDestructive ? 'destructive' : 'primary'}
+        title={confirmTitle}
+        disabled={props.isConfirmDisabled}
+        loading={isBusy}
+        onPress={onConfirm}
+      />
+    </ButtonRow>
+  );
+
+  function handleClose(): void {
+    if (!isBusy) onCancel();
+  }
+
+  return (
+    <Dialog title={title} onClose={handleClose} footer={footer}>
+      {message !== undefined && <AppText>{message}</AppText>}
+      {children}
+    </Dialog>
+  );
+}

@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../consts/layout';
+import { OptionButton, type OptionState } from './OptionButton';
+
+const OPTION_LETTERS = 'ABCD';
+
+type Props = {
+  options: readonly string[];
+  /** Indexes into `options`, in display order. */
+  optionOrder: readonly number[];
+  chosenIndex: number | null;
+  /** Reveals the answer and disables the options. */
+  correctIndex?: number;
+  onChoose?: (optionIndex: number) => void;
+};
+
+function getOptionState(optionIndex: number, { chosenIndex, correctIndex }: Props): OptionState {
+  if (correctIndex === undefined) return optionIndex === chosenIndex ? 'selected' : 'idle';
+  if (optionIndex === correctIndex) return 'correct';
+  return optionIndex === chosenIndex ? 'incorrect' : 'dimmed';
+}
+
+export function OptionList(props: Props): ReactElement {
+  const { options, optionOrder, chosenIndex, correctIndex, onChoose } = props;
+  const { t } = useTranslation();
+  return (
+    <View role="radiogroup" aria-label={t('question.options')} style={styles.list}>
+      {optionOrder.map((optionIndex, position) => (
+        <OptionButton
+          key={position}
+          marker={OPTION_LETTERS.charAt(position)}
+          text={options[optionIndex] ?? ''}
+          state={getOptionState(optionIndex, props)}
+          isChosen={optionIndex === chosenIndex}
+          onPress={onChoose && correctIndex === undefined ? () => onChoose(optionIndex) : undefined}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ list: { gap: spacing.sm } });

@@ -1,0 +1,28 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import type { AccentName } from '../../consts/palette';
+import { AppText } from '../AppText';
+import { Row, Stack } from '../Stack';
+import { StatusPill } from '../StatusPill';
+
+type Props = {
+  stem: string;
+  /** The pill above the stem: the question's section and topic, or its number. */
+  tag: string;
+  accent: AccentName;
+  trailing?: ReactNode;
+};
+
+export function QuestionStem({ stem, tag, accent, trailing }: Props): ReactElement {
+  return (
+    <Stack gap="sm">
+      <Row spread>
+        <StatusPill text={tag} accent={accent} />
+        {trailing}
+      </Row>
+      <AppText testID="question-stem" role="heading" variant="stem" accessibilityLanguage="en-US">
+        {stem}
+      </AppText>
+    </Stack>
+  );
+}

@@ -1,0 +1,85 @@
+export const coach = {
+  title: 'Readiness',
+  gauge: '{{section}} readiness: {{score}} of 100, {{status}}',
+  status: {
+    ready: 'Ready',
+    notReady: 'Not ready yet',
+    notEnoughData: 'Not enough data',
+  },
+  advice: {
+    needsMocks_one: 'Submit {{count}} more mock in this section to get a verdict.',
+    needsMocks_other: 'Submit {{count}} mocks in this section to get a verdict.',
+    scoreTooLow: "Don't book yet. Keep studying until the gauge reaches {{readyScore}}.",
+    latestMockFailed:
+      'Your score says Ready, but you failed your latest mock. Pass one before you book.',
+    estimateTooLow:
+      'Your score says Ready, but it rises as you memorize these questions, and the real exam asks others. Before you book, get more right that are new or that you have not seen for days.',
+    book: 'Your score, your latest mock and the estimate agree: this section is ready.',
+  },
+  nextStep: 'Your next step',
+  weakestUnits: 'Weakest units',
+  outlook: {
+    unlikely: 'Unlikely',
+    tossUp: 'Could go either way',
+    likely: 'Likely',
+    veryLikely: 'Very likely',
+  },
+  estimate: {
+    title: 'Estimated chance to pass',
+    range: '{{low}}% to {{high}}%',
+    about: 'About {{percent}}%',
+    wholeTarget: 'Your {{target}} card',
+    sectionMissing:
+      'Too few recent answers. A mock or two rounds of practice will give you an estimate.',
+    targetMissing: 'Appears once every section has an estimate.',
+    note: 'An estimate, not a guarantee. Recent first tries count most, because the real exam asks different questions.',
+  },
+  breakdown: {
+    title: 'How your score is made',
+    mocks: 'Last {{total}} mocks',
+    answers: 'Last {{total}} answers',
+    percentCorrect: '{{percent}}% correct',
+    formula:
+      'Mocks make up {{mockWeight}}% of the score and answers {{accuracyWeight}}%. Ready takes {{readyScore}} or more and at least {{mockCount}} mocks.',
+  },
+  booking: {
+    title: 'Time to book your exam',
+    message: 'Every section looks ready. This is an estimate, not a guarantee.',
+    findProvider: 'Find a test provider',
+  },
+  examDate: {
+    title: 'Exam date',
+    hint: 'Pick the day, and your plan paces itself to it.',
+    clear: 'Remove the date',
+    noDate: 'Set exam date',
+    examToday: 'Exam today',
+    datePassed: 'Set a new date',
+    daysLeft_one: 'Exam in {{count}} day',
+    daysLeft_other: 'Exam in {{count}} days',
+  },
+  schedule: {
+    onTrack: 'About {{minutes}} minutes a day covers everything before your exam.',
+    tooCloseTitle: 'Your exam date is too close',
+    tooClose:
+      'Covering everything would take about {{hours}} hours a day. Move the date if you can.',
+    examToday: 'Your exam is today. Keep it light, and good luck.',
+    datePassed: 'Your exam date has passed. Set a new one or remove it.',
+  },
+  plan: {
+    title: "Today's plan",
+    review_one: 'Review {{count}} question',
+    review_other: 'Review {{count}} questions',
+    reviewHint: 'Due today, before you forget',
+    weakSpots_one: 'Clear {{count}} weak spot',
+    weakSpots_other: 'Clear {{count}} weak spots',
+    weakSpotsHint: 'Another try at what you missed',
+    lesson_one: 'Next lesson · {{count}} for today',
+    lesson_other: 'Next lesson · {{count}} for today',
+    practice: 'Practice: {{topic}}',
+    practiceNew: '{{section}} · New questions',
+    practiceWeakest: '{{section}} · Weakest unit, {{percent}}% correct',
+    sectionPracticeHint: 'The questions you have gone longest without',
+    mockHint: "{{total}} questions in the exam's format",
+    unlockHint: 'Every lesson, question and mock',
+  },
+};

@@ -1,0 +1,85 @@
+export const coach = {
+  title: 'Tu preparación',
+  gauge: 'Preparación en {{section}}: {{score}} de 100, {{status}}',
+  status: {
+    ready: 'Listo',
+    notReady: 'Aún no estás listo',
+    notEnoughData: 'Faltan datos',
+  },
+  advice: {
+    needsMocks_one: 'Entrega {{count}} simulacro más de esta sección para tener un veredicto.',
+    needsMocks_other: 'Entrega {{count}} simulacros de esta sección para tener un veredicto.',
+    scoreTooLow:
+      'No reserves todavía. Sigue estudiando hasta que el indicador llegue a {{readyScore}}.',
+    latestMockFailed:
+      'Tu puntaje dice Listo, pero reprobaste tu último simulacro. Aprueba uno antes de reservar.',
+    estimateTooLow:
+      'Tu puntaje dice Listo, pero sube al memorizar estas preguntas y el examen real trae otras. Antes de reservar, acierta más preguntas nuevas o que no hayas visto en días.',
+    book: 'Tu puntaje, tu último simulacro y la estimación coinciden: esta sección está lista.',
+  },
+  nextStep: 'Tu siguiente paso',
+  weakestUnits: 'Unidades más débiles',
+  outlook: {
+    unlikely: 'Poco probable',
+    tossUp: 'Dudoso',
+    likely: 'Probable',
+    veryLikely: 'Muy probable',
+  },
+  estimate: {
+    title: 'Probabilidad estimada de aprobar',
+    range: '{{low}}% a {{high}}%',
+    about: 'Cerca de {{percent}}%',
+    wholeTarget: 'Tu tarjeta {{target}}',
+    sectionMissing:
+      'Faltan respuestas recientes. Con un simulacro o dos rondas de práctica tendrás una estimación.',
+    targetMissing: 'Aparece cuando todas las secciones tengan estimación.',
+    note: 'Es una estimación, no una garantía. Cuentan más tus primeros intentos recientes, porque el examen real trae otras preguntas.',
+  },
+  breakdown: {
+    title: 'Cómo se calcula tu puntaje',
+    mocks: 'Últimos {{total}} simulacros',
+    answers: 'Últimas {{total}} respuestas',
+    percentCorrect: '{{percent}}% de aciertos',
+    formula:
+      'Los simulacros son el {{mockWeight}}% del puntaje y las respuestas el {{accuracyWeight}}%. Para estar listo necesitas {{readyScore}} o más y al menos {{mockCount}} simulacros.',
+  },
+  booking: {
+    title: 'Es hora de reservar tu examen',
+    message: 'Todas las secciones se ven listas. Es una estimación, no una garantía.',
+    findProvider: 'Buscar dónde tomarlo',
+  },
+  examDate: {
+    title: 'Fecha del examen',
+    hint: 'Elige el día y tu plan se ajusta a él.',
+    clear: 'Quitar la fecha',
+    noDate: 'Poner fecha',
+    examToday: 'Examen hoy',
+    datePassed: 'Nueva fecha',
+    daysLeft_one: 'Examen en {{count}} día',
+    daysLeft_other: 'Examen en {{count}} días',
+  },
+  schedule: {
+    onTrack: 'Con unos {{minutes}} minutos al día cubres todo antes del examen.',
+    tooCloseTitle: 'Tu examen está demasiado cerca',
+    tooClose: 'Cubrir todo tomaría unas {{hours}} horas al día. Cambia la fecha si puedes.',
+    examToday: 'Tu examen es hoy. Repasa con calma y mucha suerte.',
+    datePassed: 'La fecha de tu examen ya pasó. Pon una nueva o quítala.',
+  },
+  plan: {
+    title: 'Plan de hoy',
+    review_one: 'Repasa {{count}} pregunta',
+    review_other: 'Repasa {{count}} preguntas',
+    reviewHint: 'Toca hoy, antes de que se te olvide',
+    weakSpots_one: 'Corrige {{count}} punto débil',
+    weakSpots_other: 'Corrige {{count}} puntos débiles',
+    weakSpotsHint: 'Otro intento con lo que fallaste',
+    lesson_one: 'Siguiente lección · {{count}} para hoy',
+    lesson_other: 'Siguiente lección · {{count}} para hoy',
+    practice: 'Practica: {{topic}}',
+    practiceNew: '{{section}} · Preguntas nuevas',
+    practiceWeakest: '{{section}} · Unidad más débil, {{percent}}% de aciertos',
+    sectionPracticeHint: 'Las preguntas que llevas más tiempo sin ver',
+    mockHint: '{{total}} preguntas con el formato del examen',
+    unlockHint: 'Todas las lecciones, preguntas y simulacros',
+  },
+};

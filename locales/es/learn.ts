@@ -1,0 +1,11 @@
+export const learn = {
+  duration: '2 min',
+  cardPosition: 'Tarjeta {{number}} de {{total}}',
+  quiz: 'Prueba',
+  quizScore: 'Terminada · Prueba {{correct}} de {{total}}',
+  startQuiz: 'Ir a la prueba',
+  finish: {
+    title: 'Lección terminada',
+    backToLearn: 'Volver a Aprender',
+  },
+};
