@@ -11,4 +11,6 @@ export type ContentPack = {
   /** Not yet validated. */
   questions: unknown[];
   citations: Record<string, Citation>;
+  /** The text alternative of each lesson figure. */
+  figures: { id: string; description: string }[];
 };

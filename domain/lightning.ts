@@ -4,22 +4,21 @@ import type { Question } from './types/content';
 export const LIGHTNING_DURATION_MS = 60_000;
 const TRUE_FALSE_SHARE = 0.5;
 
-export type LightningItem =
-  | { format: 'options'; question: Question; optionOrder: number[] }
-  | { format: 'trueFalse'; question: Question; proposedIndex: number };
+export type LightningItem = {
+  question: Question;
+  optionOrder: number[];
+  /** The option to judge true or false; null for a four-option item. */
+  proposedIndex: number | null;
+};
 
 function createLightningItem(question: Question, random: RandomSource): LightningItem {
   const optionOrder = drawOptionOrder(random);
   if (!question.supportsTrueFalse || random() >= TRUE_FALSE_SHARE) {
-    return { format: 'options', question, optionOrder };
+    return { question, optionOrder, proposedIndex: null };
   }
-  const { correctIndex } = question;
-  const wrongIndex = optionOrder.find(optionIndex => optionIndex !== correctIndex) ?? correctIndex;
-  return {
-    format: 'trueFalse',
-    question,
-    proposedIndex: random() < 0.5 ? correctIndex : wrongIndex,
-  };
+  const isTrue = random() < 0.5;
+  const proposedIndex = optionOrder.find(index => (index === question.correctIndex) === isTrue);
+  return { question, optionOrder, proposedIndex: proposedIndex ?? null };
 }
 
 /** Returns one item for each question of `pool`, in random order. */

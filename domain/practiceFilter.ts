@@ -1,4 +1,4 @@
-import type { Question, SectionId } from './types/content';
+import type { Question, SectionId, Unit } from './types/content';
 import type { QuestionStats } from './types/progress';
 
 export type PracticeFilter = {
@@ -8,15 +8,23 @@ export type PracticeFilter = {
   bookmarkedOnly?: boolean;
 };
 
+export function createUnitFilter(unit: Unit): PracticeFilter {
+  return { sectionId: unit.sectionId, unitIds: [unit.id] };
+}
+
+export function isInTopics(question: Question, { sectionId, unitIds }: PracticeFilter): boolean {
+  return (
+    question.sectionId === sectionId && (unitIds.length === 0 || unitIds.includes(question.topic))
+  );
+}
+
 export function filterPracticePool(
   questions: readonly Question[],
-  { sectionId, unitIds, bookmarkedOnly }: PracticeFilter,
+  filter: PracticeFilter,
   stats: QuestionStats,
 ): Question[] {
   return questions.filter(
     question =>
-      question.sectionId === sectionId &&
-      (unitIds.length === 0 || unitIds.includes(question.topic)) &&
-      (!bookmarkedOnly || stats[question.id]?.bookmarked),
+      isInTopics(question, filter) && (!filter.bookmarkedOnly || stats[question.id]?.bookmarked),
   );
 }

@@ -33,7 +33,7 @@ export type PlanItem =
   | { kind: 'weakSpots'; questionCount: number }
   | { kind: 'lesson'; lesson: Lesson; lessonsLeftToday: number }
   | { kind: 'practice'; unit: Unit; accuracyPercent: number | null }
-  | { kind: 'mock'; sectionId: SectionId }
+  | { kind: 'sectionPractice' | 'mock'; sectionId: SectionId }
   | { kind: 'unlock' };
 
 function getOpenLessons(section: SectionStanding, access: AccessContext): Lesson[] {
@@ -50,7 +50,7 @@ function planLesson({ sections, schedule, access }: StudyPlanInput): PlanItem | 
 }
 
 /** Picks the weakest unit, or the first with unseen questions, or else the least accurate. */
-function planPractice({ sections }: StudyPlanInput): PlanItem | null {
+function planUnitPractice(sections: readonly SectionStanding[]): PlanItem | null {
   const units = sections.flatMap(section => section.units).filter(u => u.openQuestionCount > 0);
   const [weakestUnit] = rankWeakUnits(units);
   if (weakestUnit) {
@@ -70,6 +70,13 @@ function planPractice({ sections }: StudyPlanInput): PlanItem | null {
     unit: leastAccurate.unit,
     accuracyPercent: leastAccurate.accuracyPercent,
   };
+}
+
+function planPractice({ sections, access }: StudyPlanInput): PlanItem | null {
+  // Repeating one unit daily adds almost nothing to the pass estimate. Long-unseen questions do.
+  const section = sections.find(({ advice }) => advice === 'estimateTooLow');
+  if (section && access.isPaid) return { kind: 'sectionPractice', sectionId: section.sectionId };
+  return planUnitPractice(sections);
 }
 
 function isMockDue(section: SectionStanding, { schedule, access }: StudyPlanInput): boolean {
@@ -106,19 +113,23 @@ export function buildStudyPlan(input: StudyPlanInput): PlanItem[] {
   return items.filter(item => item !== null);
 }
 
-/** Returns the one step that does most for `section`, or null when it is ready to book. */
-export function getNextStep(section: SectionStanding, input: StudyPlanInput): PlanItem | null {
-  if (section.advice === 'book') return null;
+/**
+ * Returns the one step that does most for `sectionId`, or for the first other section that needs
+ * work when that one is ready to book. Null when every section is.
+ */
+export function getNextStep(sectionId: SectionId, input: StudyPlanInput): PlanItem | null {
+  const unreadySections = input.sections.filter(({ advice }) => advice !== 'book');
+  const section =
+    unreadySections.find(candidate => candidate.sectionId === sectionId) ?? unreadySections[0];
+  if (!section) return null;
+
+  // The daily list spaces mocks out. Here a missing mock is the step even if one was taken today.
+  const hasMockToday = section.hasMockToday && section.advice !== 'needsMocks';
   const sectionInput: StudyPlanInput = {
     ...input,
-    sections: [
-      { ...section, hasMockToday: section.advice !== 'needsMocks' && section.hasMockToday },
-    ],
+    sections: [{ ...section, hasMockToday }],
     schedule: { status: 'noDate' },
   };
-  return (
-    planMock(sectionInput) ??
-    planLesson(sectionInput) ??
-    planPractice(sectionInput) ?? { kind: 'unlock' }
-  );
+  const step = planMock(sectionInput) ?? planLesson(sectionInput) ?? planPractice(sectionInput);
+  return step ?? { kind: 'unlock' };
 }

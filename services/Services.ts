@@ -5,6 +5,7 @@ import type { DigestFunction } from '../database/snapshot';
 import type { RandomSource } from '../domain/random';
 import type { Appearance, Locale } from '../domain/types/settings';
 import type { BackupFileService } from './backupFiles/BackupFileService';
+import type { BillingService } from './billing/BillingService';
 import type { ReminderService } from './reminders/ReminderService';
 import type { TimePickerProps } from './timePicker/TimePickerProps';
 
@@ -20,6 +21,7 @@ export type HapticKind = 'selection' | 'success' | 'error';
 /** Everything that the app takes from the device. An entry point builds it and passes it to App. */
 export type Services = {
   storage: KeyValueStorage;
+  billing: BillingService;
   reminders: ReminderService;
   backupFiles: BackupFileService;
   TimePicker: ComponentType<TimePickerProps>;

@@ -4,6 +4,7 @@ import * as Haptics from 'expo-haptics';
 import { getLocales } from 'expo-localization';
 import { Appearance, Linking } from 'react-native';
 
+import type { Locale } from '../domain/types/settings';
 import type { HapticKind, Services } from './Services';
 
 const HAPTICS: Record<HapticKind, () => Promise<void>> = {
@@ -23,7 +24,7 @@ export const baseServices = {
   random: Math.random,
   digestText: text => digestStringAsync(CryptoDigestAlgorithm.SHA256, text),
   createId: randomUUID,
-  getDeviceLocale: () => (getLocales()[0].languageCode === 'es' ? 'es' : 'en'),
+  getDeviceLocale: (): Locale => (getLocales()[0].languageCode === 'es' ? 'es' : 'en'),
   playHaptic: kind => {
     HAPTICS[kind]().catch((error: unknown) => logError(`Haptic ${kind} failed`, error));
   },

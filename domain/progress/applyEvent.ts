@@ -36,7 +36,7 @@ export function applyEvent(progress: Progress, event: ProgressEvent): void {
       applyMockSubmitted(progress, event);
       break;
     case 'lightningRunFinished':
-      progress.bestLightningScore = Math.max(progress.bestLightningScore ?? 0, event.score);
+      progress.bestLightningScore = Math.max(progress.bestLightningScore, event.score);
       break;
     case 'dailyGoalChanged':
       applyDailyGoalChanged(progress, event);

@@ -22,7 +22,7 @@ export function createProgress(): Progress {
     mockHistory: [],
     dayLogs: [],
     readinessHistory: [],
-    bestLightningScore: null,
+    bestLightningScore: 0,
     freePassQuestionIds: [],
     hasStartedCoreMock: false,
     changedDailyGoal: null,

@@ -5,7 +5,14 @@ export const OPTION_COUNT = 4;
 
 export type Section = { id: SectionId; title: string; order: number };
 
-export type Unit = { id: string; sectionId: SectionId; title: string; order: number };
+export type Unit = {
+  id: string;
+  sectionId: SectionId;
+  title: string;
+  /** Unit titles label filters and menus, so unlike lessons they are translated. */
+  spanishTitle: string;
+  order: number;
+};
 
 export type Lesson = {
   id: string;

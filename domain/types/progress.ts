@@ -81,7 +81,7 @@ export type Progress = {
   dayLogs: DayLog[];
   /** Sorted by date. */
   readinessHistory: ReadinessPoint[];
-  bestLightningScore: number | null;
+  bestLightningScore: number;
   /** The free questions answered in Practice during the current pass over the 15. */
   freePassQuestionIds: string[];
   hasStartedCoreMock: boolean;

@@ -2,7 +2,7 @@ import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
 
 import { parseTimeOfDay } from '../../domain/timeOfDay';
-import type { ReminderPermission, ReminderService } from './ReminderService';
+import type { Reminder, ReminderPermission, ReminderService } from './ReminderService';
 
 /** Scheduling under an identifier that is in use replaces that notification. */
 const REMINDER_ID = 'daily-reminder';
@@ -14,6 +14,24 @@ async function createChannel(name: string): Promise<void> {
     importance: Notifications.AndroidImportance.DEFAULT,
   });
 }
+
+async function updateReminder(reminder: Reminder | null): Promise<void> {
+  if (!reminder) return Notifications.cancelScheduledNotificationAsync(REMINDER_ID);
+  const time = parseTimeOfDay(reminder.time);
+  await createChannel(reminder.channelName);
+  await Notifications.scheduleNotificationAsync({
+    identifier: REMINDER_ID,
+    content: { title: reminder.title, body: reminder.body },
+    trigger: {
+      type: Notifications.SchedulableTriggerInputTypes.DAILY,
+      channelId: REMINDER_ID,
+      hour: time.getHours(),
+      minute: time.getMinutes(),
+    },
+  });
+}
+
+let lastUpdate = Promise.resolve();
 
 export const deviceReminders: ReminderService = {
   async getPermission(): Promise<ReminderPermission> {
@@ -30,20 +48,11 @@ export const deviceReminders: ReminderService = {
     return granted ? 'granted' : 'denied';
   },
 
-  async setReminder(reminder): Promise<void> {
-    if (!reminder) return Notifications.cancelScheduledNotificationAsync(REMINDER_ID);
-    const time = parseTimeOfDay(reminder.time);
-    await createChannel(reminder.channelName);
-    await Notifications.scheduleNotificationAsync({
-      identifier: REMINDER_ID,
-      content: { title: reminder.title, body: reminder.body },
-      trigger: {
-        type: Notifications.SchedulableTriggerInputTypes.DAILY,
-        channelId: REMINDER_ID,
-        hour: time.getHours(),
-        minute: time.getMinutes(),
-      },
-    });
+  setReminder(reminder): Promise<void> {
+    // Updates run in order, so that a slow schedule call cannot outlive a later cancellation.
+    const runUpdate = (): Promise<void> => updateReminder(reminder);
+    lastUpdate = lastUpdate.then(runUpdate, runUpdate);
+    return lastUpdate;
   },
 
   openSystemSettings: () => Linking.openSettings(),

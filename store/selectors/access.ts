@@ -2,11 +2,17 @@ import { createSelector } from '@reduxjs/toolkit';
 
 import { type AccessContext, getAccess } from '../../domain/access';
 import { isPaidAt } from '../../domain/entitlement';
+import type { Tier } from '../../domain/types/entitlement';
 import type { RootState } from '../types';
 import { selectVisibleQuestions } from './base';
 
 export function selectIsPaid(state: RootState): boolean {
   return isPaidAt(state.entitlement, state.device.timeMs);
+}
+
+/** The tier in force: `free` once a monthly plan is past its grace period. */
+export function selectActiveTier(state: RootState): Tier {
+  return selectIsPaid(state) ? state.entitlement.tier : 'free';
 }
 
 export const selectAccessContext = createSelector(

@@ -1,8 +1,9 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import { findByDate } from '../../domain/progress/days';
+import { getReadinessSeries } from '../../domain/readinessSeries';
 import { getCurrentStreak } from '../../domain/streak';
-import type { Lesson } from '../../domain/types/content';
+import type { Lesson, SectionId } from '../../domain/types/content';
 import type { MockAttempt } from '../../domain/types/mock';
 import type { DayLog, Profile } from '../../domain/types/progress';
 import type { RootState } from '../types';
@@ -40,4 +41,12 @@ export const selectUnfinishedActivity = createSelector(
     }
     return activities.sort((a, b) => Date.parse(b.lastActiveAt) - Date.parse(a.lastActiveAt))[0];
   },
+);
+
+export const selectReadinessSeries = createSelector(
+  [
+    (state: RootState) => state.progress.readinessHistory,
+    (_: RootState, sectionId: SectionId) => sectionId,
+  ],
+  getReadinessSeries,
 );

@@ -4,13 +4,14 @@ import type { Catalog } from '../../content/catalog';
 import type { LocalDate } from '../../domain/localDate';
 import { getVisibleSectionIds } from '../../domain/sections';
 import type { Progress, QuestionStats } from '../../domain/types/progress';
-import type { Locale, Settings, Target } from '../../domain/types/settings';
+import type { Appearance, Locale, Settings, Target } from '../../domain/types/settings';
 import type { RootState } from '../types';
 
 export const selectCatalog = (state: RootState): Catalog => state.catalog;
 export const selectSettings = (state: RootState): Settings => state.settings.values;
 export const selectTarget = (state: RootState): Target => state.settings.values.target;
 export const selectLocale = (state: RootState): Locale => state.settings.values.locale;
+export const selectAppearance = (state: RootState): Appearance => state.settings.values.appearance;
 export const selectToday = (state: RootState): LocalDate => state.device.today;
 export const selectQuestionStats = (state: RootState): QuestionStats =>
   state.progress.questionStats;

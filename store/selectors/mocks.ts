@@ -2,7 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 
 import { getMockExamId } from '../../domain/mockDraw';
 import { getVisibleMockExamIds } from '../../domain/sections';
-import type { MockAttempt } from '../../domain/types/mock';
+import type { MockAttempt, MockSummary } from '../../domain/types/mock';
 import type { RootState } from '../types';
 import { selectTarget } from './base';
 
@@ -21,6 +21,10 @@ export const selectSubmittedMocks = createSelector(
       .filter(mock => mock.status === 'submitted' && examIds.includes(getMockExamId(mock)))
       .reverse(),
 );
+
+export function selectMockSummary(state: RootState, attemptId: string): MockSummary | undefined {
+  return state.progress.mockHistory.findLast(summary => summary.id === attemptId);
+}
 
 export function selectActiveMock(state: RootState, attemptId: string): MockAttempt | undefined {
   return state.progress.activeMocks.find(attempt => attempt.id === attemptId);

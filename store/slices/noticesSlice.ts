@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { recordsReplaced } from './recordsReplaced';
 
-export type Milestone = { kind: 'goalMet' } | { kind: 'levelReached'; level: number };
+export type Milestone = { kind: 'goalMet' | 'unlocked' } | { kind: 'levelReached'; level: number };
 
 type NoticesState = {
   hasWriteFailed: boolean;

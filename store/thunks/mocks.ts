@@ -4,7 +4,7 @@ import { gradeMockAttempt } from '../../domain/mockGrading';
 import type { MockAttempt, MockExamId } from '../../domain/types/mock';
 import { selectAccessContext } from '../selectors/access';
 import { selectCatalog } from '../selectors/base';
-import { selectActiveMock } from '../selectors/mocks';
+import { selectActiveMock, selectMockSummary } from '../selectors/mocks';
 import type { AppThunk } from '../types';
 import { appendEvent, readEventContext } from './events';
 
@@ -74,7 +74,7 @@ export function submitMock(attemptId: string): AppThunk {
 /** Reads a submitted attempt from the log. Resolves to undefined when its event is damaged. */
 export function readSubmittedMock(attemptId: string): AppThunk<Promise<MockAttempt | undefined>> {
   return async (_, getState, { database }) => {
-    const summary = getState().progress.mockHistory.findLast(mock => mock.id === attemptId);
+    const summary = selectMockSummary(getState(), attemptId);
     const event = summary && (await database.readEvent(summary.eventIndex));
     const attempt = event?.type === 'mockSubmitted' ? event.attempt : undefined;
     return attempt?.id === attemptId ? attempt : undefined;

@@ -1,4 +1,5 @@
-import { settingsChanged } from '../slices/settingsSlice';
+import { selectSettings } from '../selectors/base';
+import { onboardingCompleted, settingsChanged } from '../slices/settingsSlice';
 import type { AppThunk } from '../types';
 import { appendEvent, readEventContext } from './events';
 
@@ -8,5 +9,13 @@ export function changeDailyGoal(dailyGoal: number): AppThunk {
     const { date } = dispatch(readEventContext());
     dispatch(appendEvent({ type: 'dailyGoalChanged', date, dailyGoal }));
     dispatch(settingsChanged({ dailyGoal }));
+  };
+}
+
+export function completeOnboarding(): AppThunk {
+  return (dispatch, getState) => {
+    // Onboarding also follows damaged settings, and then the log may hold an earlier goal.
+    dispatch(changeDailyGoal(selectSettings(getState()).dailyGoal));
+    dispatch(onboardingCompleted());
   };
 }

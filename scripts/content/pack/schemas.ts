@@ -24,6 +24,7 @@ export const unitSchema = z.strictObject({
   id: idSchema,
   sectionId: sectionIdSchema,
   title: textSchema,
+  spanishTitle: textSchema,
   order: orderSchema,
 });
 

@@ -1,0 +1,44 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+
+import type { PracticeFilter } from '../domain/practiceFilter';
+import type { SectionId } from '../domain/types/content';
+
+export type TabParams = {
+  Home: undefined;
+  Learn: undefined;
+  Practice: undefined;
+  Progress: undefined;
+};
+
+export type LessonParams = {
+  lessonId: string;
+  /** Set when finishing the lesson goes back to the screen that opened it rather than to Learn. */
+  returnsToCaller?: boolean;
+};
+
+export type StackParams = {
+  Onboarding: undefined;
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  Lesson: LessonParams;
+  PracticeRound: PracticeFilter;
+  WeakSpots: undefined;
+  Review: undefined;
+  Lightning: undefined;
+  MockExams: undefined;
+  MockSession: { attemptId: string };
+  MockResult: { attemptId: string; isJustSubmitted?: boolean };
+  MockReview: { attemptId: string };
+  Readiness: { sectionId: SectionId };
+  Settings: undefined;
+  /** `lesson` is the locked lesson that a purchase opens. */
+  Paywall: { lesson: LessonParams } | undefined;
+  Legal: { document: 'terms' | 'privacy' | 'sources' };
+};
+
+export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;
+
+export type AppNavigation = NativeStackNavigationProp<StackParams>;

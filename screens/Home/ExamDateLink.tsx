@@ -1,0 +1,31 @@
+import CalendarDaysIcon from 'lucide-react-native/icons/calendar-days';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { PillLink } from '../../components/StatusPill';
+import { useAppSelector } from '../../store/hooks';
+import { selectStudySchedule } from '../../store/selectors/coach';
+import { ExamDateSheet } from '../Settings/ExamDateSheet';
+
+/** Shows the days left, and opens the sheet that sets the exam date. */
+export function ExamDateLink(): ReactElement {
+  const { t } = useTranslation();
+  const schedule = useAppSelector(selectStudySchedule);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const text =
+    'daysLeft' in schedule
+      ? t('coach.examDate.daysLeft', { count: schedule.daysLeft })
+      : t(`coach.examDate.${schedule.status}`);
+  const needsAttention = schedule.status === 'tooClose' || schedule.status === 'datePassed';
+  return (
+    <>
+      <PillLink
+        icon={CalendarDaysIcon}
+        accent={needsAttention ? 'orange' : 'green'}
+        text={text}
+        onPress={() => setIsSheetOpen(true)}
+      />
+      {isSheetOpen && <ExamDateSheet onClose={() => setIsSheetOpen(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,71 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { findQuestions } from '../../content/catalog';
+import type { ScreenProps } from '../../navigation/types';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectCatalog, selectLessonProgress } from '../../store/selectors/base';
+import { completeLesson } from '../../store/thunks/lessons';
+import { countCorrect } from '../Question/countCorrect';
+import { QuestionSequence } from '../Question/QuestionSequence';
+import type { AnsweredQuestion } from '../Question/QuestionStep';
+import { LessonFinish } from './LessonFinish';
+import { LessonReader } from './LessonReader';
+
+type Stage =
+  | { name: 'reading' | 'quiz' }
+  | { name: 'finished'; answers: AnsweredQuestion[]; isFirstCompletion: boolean };
+
+/** `useStudyNavigation` checks access before it opens this screen. An open lesson can be finished. */
+export function LessonScreen({ route, navigation }: ScreenProps<'Lesson'>): ReactElement {
+  const { lessonId, returnsToCaller } = route.params;
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const catalog = useAppSelector(selectCatalog);
+  const isCompleted = useAppSelector(state =>
+    Boolean(selectLessonProgress(state)[lessonId]?.completedAt),
+  );
+  const [stage, setStage] = useState<Stage>({ name: 'reading' });
+
+  const lesson = catalog.lessonsById.get(lessonId);
+  if (!lesson) throw new Error(`lessonId ${lessonId} is not in the catalog`);
+  const questions = findQuestions(catalog, lesson.quizQuestionIds);
+
+  function finishLesson(answers: AnsweredQuestion[]): void {
+    setStage({ name: 'finished', answers, isFirstCompletion: !isCompleted });
+    dispatch(completeLesson(lessonId, countCorrect(answers)));
+  }
+
+  function startQuiz(): void {
+    if (questions.length > 0) setStage({ name: 'quiz' });
+    else finishLesson([]);
+  }
+
+  if (stage.name === 'finished') {
+    const exitAction = returnsToCaller
+      ? { title: t('common.done'), onPress: navigation.goBack }
+      : {
+          title: t('learn.finish.backToLearn'),
+          onPress: () => navigation.popTo('Tabs', { screen: 'Learn' }),
+        };
+    return (
+      <LessonFinish
+        lesson={lesson}
+        answers={stage.answers}
+        isFirstCompletion={stage.isFirstCompletion}
+        exitAction={exitAction}
+      />
+    );
+  }
+  if (stage.name === 'quiz') {
+    return (
+      <QuestionSequence
+        questions={questions}
+        mode="lesson"
+        title={t('learn.quiz')}
+        onFinish={finishLesson}
+      />
+    );
+  }
+  return <LessonReader lesson={lesson} onStartQuiz={startQuiz} />;
+}

@@ -1,0 +1,84 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Card } from '../../components/Card';
+import { ActionBar } from '../../components/layout/ActionBar';
+import { ListBody } from '../../components/layout/ListBody';
+import { PaneRow } from '../../components/layout/Panes';
+import { Screen } from '../../components/layout/Screen';
+import { ScreenHeader } from '../../components/layout/ScreenHeader';
+import { ScrollBody } from '../../components/layout/ScrollBody';
+import { PillButton } from '../../components/PillButton';
+import { getMockExamId, MOCK_SECTION_SIZE } from '../../domain/mockDraw';
+import { useLayout } from '../../hooks/useLayout';
+import type { ScreenProps } from '../../navigation/types';
+import { useAppSelector } from '../../store/hooks';
+import { selectMockSummary } from '../../store/selectors/mocks';
+import { MissedUnits } from './MissedUnits';
+import { ResultHeadline } from './ResultHeadline';
+import { ReviewEntryCard } from './ReviewEntryCard';
+import { ReviewUnavailable } from './ReviewUnavailable';
+import { SectionScoresCard } from './SectionScoresCard';
+import { useSubmittedMock } from './useSubmittedMock';
+
+export function MockResultScreen({
+  route,
+  navigation,
+}: ScreenProps<'MockResult'>): ReactElement | null {
+  const { attemptId, isJustSubmitted = false } = route.params;
+  const { t } = useTranslation();
+  const summary = useAppSelector(state => selectMockSummary(state, attemptId));
+  const { isTwoPane } = useLayout();
+  const mock = useSubmittedMock(attemptId);
+  if (!summary) return null;
+
+  const entries = mock.status === 'loaded' ? mock.entries : [];
+  const missedEntries = entries.filter(entry => entry.isMissed);
+  const hasMisses = summary.sectionScores.some(score => score.correct < MOCK_SECTION_SIZE);
+
+  return (
+    <Screen>
+      <ScreenHeader
+        title={t(`mock.title.${getMockExamId(summary)}`)}
+        accent="purple"
+        onBack={navigation.goBack}
+      />
+      <PaneRow>
+        <ScrollBody pane={isTwoPane ? 'left' : undefined}>
+          <Card style={styles.headline}>
+            <ResultHeadline summary={summary} isJustSubmitted={isJustSubmitted} />
+          </Card>
+          <SectionScoresCard scores={summary.sectionScores} />
+          <ReviewUnavailable mock={mock} />
+          <MissedUnits missedEntries={missedEntries} />
+        </ScrollBody>
+        {isTwoPane && (
+          <ListBody
+            pane="right"
+            items={hasMisses ? missedEntries : entries}
+            getKey={entry => String(entry.number)}
+            renderItem={entry => <ReviewEntryCard entry={entry} />}
+          />
+        )}
+      </PaneRow>
+      <ActionBar>
+        <PillButton
+          variant="secondary"
+          title={t('mock.review.title')}
+          onPress={() => navigation.navigate('MockReview', { attemptId })}
+        />
+        {hasMisses ? (
+          <PillButton
+            title={t('mock.result.retryMissed')}
+            onPress={() => navigation.navigate('WeakSpots')}
+          />
+        ) : (
+          <PillButton title={t('common.done')} onPress={navigation.goBack} />
+        )}
+      </ActionBar>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ headline: { padding: 0 } });

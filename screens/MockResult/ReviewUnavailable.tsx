@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from '../../components/Notice';
+import { PillButton } from '../../components/PillButton';
+import { Spinner } from '../../components/Spinner';
+import type { SubmittedMock } from './useSubmittedMock';
+
+/** Stands in for an attempt's questions while they load, or when they cannot be read. */
+export function ReviewUnavailable({ mock }: { mock: SubmittedMock }): ReactElement | null {
+  const { t } = useTranslation();
+  switch (mock.status) {
+    case 'loaded':
+      return null;
+    case 'loading':
+      return <Spinner label={t('common.loading')} />;
+    case 'damaged':
+      return (
+        <Notice
+          accent="orange"
+          title={t('mock.review.unreadable')}
+          message={t('mock.review.damaged')}
+        />
+      );
+    case 'failed':
+      return (
+        <Notice
+          accent="orange"
+          title={t('mock.review.unreadable')}
+          trailing={
+            <PillButton variant="secondary" title={t('common.retry')} onPress={mock.retry} />
+          }
+        />
+      );
+  }
+}

@@ -1,0 +1,138 @@
+import FlagIcon from 'lucide-react-native/icons/flag';
+import LayoutGridIcon from 'lucide-react-native/icons/layout-grid';
+import { type ReactElement, useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '../../components/AppText';
+import { ButtonRow } from '../../components/ButtonRow';
+import { Card } from '../../components/Card';
+import { ActionBar } from '../../components/layout/ActionBar';
+import { PaneRow } from '../../components/layout/Panes';
+import { Screen } from '../../components/layout/Screen';
+import { ScreenHeader } from '../../components/layout/ScreenHeader';
+import { ScrollBody } from '../../components/layout/ScrollBody';
+import { Dialog } from '../../components/overlays/Dialog';
+import { PillButton } from '../../components/PillButton';
+import { RoundButton } from '../../components/RoundButton';
+import { StepBar } from '../../components/StepBar';
+import { getMockExamId } from '../../domain/mockDraw';
+import { countUnanswered } from '../../domain/mockGrading';
+import type { MockAttempt } from '../../domain/types/mock';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useLayout } from '../../hooks/useLayout';
+import { useAppDispatch } from '../../store/hooks';
+import { openMockQuestion, toggleMockFlag } from '../../store/thunks/mocks';
+import { MockQuestion } from './MockQuestion';
+import { QuestionGrid } from './QuestionGrid';
+
+type Props = { attempt: MockAttempt; onSubmit: () => void };
+
+export function MockSession({ attempt, onSubmit }: Props): ReactElement {
+  const { id, currentIndex } = attempt;
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const dispatch = useAppDispatch();
+  const { isTwoPane } = useLayout();
+  const [dialogName, setDialogName] = useState<'grid' | 'confirmation' | null>(null);
+
+  const openQuestion = useCallback(
+    (questionIndex: number) => {
+      setDialogName(null);
+      dispatch(openMockQuestion(id, questionIndex));
+    },
+    [dispatch, id],
+  );
+
+  const total = attempt.questionIds.length;
+  const number = currentIndex + 1;
+  const position = t('mock.position', { number, total });
+  const unansweredCount = countUnanswered(attempt.answers);
+  const isFlagged = attempt.flags[currentIndex];
+  useAnnouncement(position);
+
+  const grid = <QuestionGrid attempt={attempt} onOpen={openQuestion} />;
+  const submitButton = (
+    <PillButton
+      title={t('mock.submit')}
+      onPress={unansweredCount > 0 ? () => setDialogName('confirmation') : onSubmit}
+    />
+  );
+  const flagButton = (
+    <RoundButton
+      icon={FlagIcon}
+      label={t(isFlagged ? 'mock.removeFlag' : 'mock.flag')}
+      activeAccent={isFlagged ? 'yellow' : undefined}
+      onPress={() => dispatch(toggleMockFlag(id, currentIndex))}
+    />
+  );
+
+  // One Dialog shows both, because iOS cannot present a modal while it dismisses another.
+  const dialogs = {
+    grid: { isSheet: true, title: t('mock.grid.title'), children: grid, footer: submitButton },
+    confirmation: {
+      title: t('mock.confirmation.title', { count: unansweredCount }),
+      children: <AppText>{t('mock.confirmation.message')}</AppText>,
+      footer: (
+        <ButtonRow>
+          <PillButton
+            variant="secondary"
+            title={t('mock.confirmation.keepGoing')}
+            onPress={() => openQuestion(attempt.answers.indexOf(null))}
+          />
+          <PillButton title={t('mock.confirmation.submit')} onPress={onSubmit} />
+        </ButtonRow>
+      ),
+    },
+  };
+
+  return (
+    <Screen>
+      <ScreenHeader
+        title={t(`mock.title.${getMockExamId(attempt)}`)}
+        accent="purple"
+        onClose={navigation.goBack}
+        actions={flagButton}
+      >
+        <StepBar fraction={1 - unansweredCount / total} text={position} accent="purple" />
+      </ScreenHeader>
+      <PaneRow>
+        <ScrollBody key={currentIndex} pane={isTwoPane ? 'left' : undefined}>
+          <MockQuestion attempt={attempt} />
+        </ScrollBody>
+        {isTwoPane && (
+          <ScrollBody pane="right">
+            <Card>
+              {grid}
+              {submitButton}
+            </Card>
+          </ScrollBody>
+        )}
+      </PaneRow>
+      <ActionBar
+        leading={
+          !isTwoPane && (
+            <RoundButton
+              icon={LayoutGridIcon}
+              label={t('mock.grid.title')}
+              onPress={() => setDialogName('grid')}
+            />
+          )
+        }
+      >
+        <PillButton
+          variant="secondary"
+          title={t('common.previous')}
+          disabled={currentIndex === 0}
+          onPress={() => openQuestion(currentIndex - 1)}
+        />
+        {number < total ? (
+          <PillButton title={t('common.next')} onPress={() => openQuestion(currentIndex + 1)} />
+        ) : (
+          <PillButton title={t('mock.finish')} onPress={() => setDialogName('grid')} />
+        )}
+      </ActionBar>
+      {dialogName && <Dialog {...dialogs[dialogName]} onClose={() => setDialogName(null)} />}
+    </Screen>
+  );
+}

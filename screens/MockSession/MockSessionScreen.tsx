@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+
+import type { ScreenProps } from '../../navigation/types';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectActiveMock } from '../../store/selectors/mocks';
+import { submitMock } from '../../store/thunks/mocks';
+import { MockSession } from './MockSession';
+
+export function MockSessionScreen({
+  route,
+  navigation,
+}: ScreenProps<'MockSession'>): ReactElement | null {
+  const { attemptId } = route.params;
+  const dispatch = useAppDispatch();
+  const attempt = useAppSelector(state => selectActiveMock(state, attemptId));
+
+  function handleSubmit(): void {
+    dispatch(submitMock(attemptId));
+    navigation.replace('MockResult', { attemptId, isJustSubmitted: true });
+  }
+
+  return attempt ? <MockSession attempt={attempt} onSubmit={handleSubmit} /> : null;
+}

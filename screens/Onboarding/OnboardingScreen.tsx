@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Image, StyleSheet } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { ActionBar } from '../../components/layout/ActionBar';
+import { Screen } from '../../components/layout/Screen';
+import { ScreenHeader } from '../../components/layout/ScreenHeader';
+import { ScrollBody } from '../../components/layout/ScrollBody';
+import { PillButton } from '../../components/PillButton';
+import { useLayout } from '../../hooks/useLayout';
+import { useAppDispatch } from '../../store/hooks';
+import { settingsChanged } from '../../store/slices/settingsSlice';
+import { completeOnboarding } from '../../store/thunks/settings';
+import { DailyGoalPicker } from '../Settings/DailyGoalPicker';
+import { LanguagePicker } from '../Settings/LanguagePicker';
+import { TargetPicker } from '../Settings/TargetPicker';
+
+const APP_ICON = require('../../assets/icon.png');
+
+export function OnboardingScreen(): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { isShort } = useLayout();
+  return (
+    <Screen isColumn>
+      <ScreenHeader
+        title={t('common.appName')}
+        accent="green"
+        actions={<Image aria-hidden source={APP_ICON} style={styles.icon} />}
+      >
+        {!isShort && (
+          <AppText tone="secondary" maxFontSizeMultiplier={1.4}>
+            {t('settings.onboarding.tagline')}
+          </AppText>
+        )}
+      </ScreenHeader>
+      <ScrollBody>
+        <LanguagePicker />
+        <TargetPicker />
+        <DailyGoalPicker onChange={dailyGoal => dispatch(settingsChanged({ dailyGoal }))} />
+      </ScrollBody>
+      <ActionBar>
+        <PillButton
+          title={t('settings.onboarding.start')}
+          onPress={() => dispatch(completeOnboarding())}
+        />
+      </ActionBar>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ icon: { borderRadius: 10, height: 42, width: 42 } });

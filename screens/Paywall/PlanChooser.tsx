@@ -1,0 +1,113 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { ActionBar } from '../../components/layout/ActionBar';
+import { ScrollBody } from '../../components/layout/ScrollBody';
+import { Notice } from '../../components/Notice';
+import { PillButton } from '../../components/PillButton';
+import { Spinner } from '../../components/Spinner';
+import { Row, Stack } from '../../components/Stack';
+import { PillLink } from '../../components/StatusPill';
+import { FREE_QUESTION_COUNT } from '../../domain/access';
+import type { Tier } from '../../domain/types/entitlement';
+import type { Plan } from '../../domain/types/storeAnswer';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { Benefits } from './Benefits';
+import { OfferCard } from './OfferCard';
+import { StoreRequestNotice } from './StoreRequestNotice';
+import { useOffers } from './useOffers';
+import { useStoreRequest } from './useStoreRequest';
+
+/** The body and action bar of the Paywall for a learner who can still buy a plan. */
+export function PlanChooser({ activeTier }: { activeTier: Tier }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { result, reloadOffers } = useOffers();
+  const { request, waitingKind, requestPurchase, requestRestore } = useStoreRequest();
+  const [selectedPlan, setSelectedPlan] = useState<Plan>('monthly');
+
+  const offers =
+    result?.status === 'loaded' ? result.offers.filter(({ plan }) => plan !== activeTier) : [];
+  const selectedOffer = offers.find(offer => offer.plan === selectedPlan) ?? offers[0];
+  const monthlyOffer = offers.find(offer => offer.plan === 'monthly');
+  const failureReason = result?.status === 'failed' ? result.reason : 'unavailable';
+
+  return (
+    <>
+      <ScrollBody>
+        <Benefits />
+        {!result && <Spinner label={t('paywall.loadingPrices')} />}
+        {selectedOffer && (
+          <View role="radiogroup" aria-label={t('paywall.plan')}>
+            <Stack gap="sm">
+              {offers.map(offer => (
+                <OfferCard
+                  key={offer.plan}
+                  offer={offer}
+                  isSelected={offer === selectedOffer}
+                  onSelect={() => setSelectedPlan(offer.plan)}
+                />
+              ))}
+            </Stack>
+          </View>
+        )}
+        {result && !selectedOffer && (
+          <Notice
+            isAlert
+            accent="orange"
+            title={t('paywall.pricesFailed')}
+            message={t(`paywall.failure.${failureReason}`)}
+          />
+        )}
+        {activeTier === 'monthly' && (
+          <Notice accent="blue" message={t('paywall.cancelMonthlyNote')} />
+        )}
+        <Stack gap="sm">
+          {monthlyOffer && (
+            <AppText variant="caption" tone="secondary">
+              {t('paywall.renewalTerms', { price: monthlyOffer.price })}
+            </AppText>
+          )}
+          <AppText variant="caption" tone="secondary">
+            {t('paywall.freeNote', { total: FREE_QUESTION_COUNT })}
+          </AppText>
+          <Row wrap>
+            {(['terms', 'privacy'] as const).map(document => (
+              <PillLink
+                key={document}
+                accent="blue"
+                text={t(`legal.${document}.title`)}
+                onPress={() => navigation.navigate('Legal', { document })}
+              />
+            ))}
+          </Row>
+        </Stack>
+      </ScrollBody>
+      <ActionBar notice={<StoreRequestNotice request={request} />}>
+        <PillButton
+          variant="secondary"
+          title={t('paywall.restore')}
+          loading={waitingKind === 'restore'}
+          disabled={waitingKind === 'purchase'}
+          onPress={requestRestore}
+        />
+        {selectedOffer ? (
+          <PillButton
+            title={t(`paywall.buy.${selectedOffer.plan}`)}
+            loading={waitingKind === 'purchase'}
+            disabled={waitingKind === 'restore'}
+            onPress={() => requestPurchase(selectedOffer.productId)}
+          />
+        ) : (
+          <PillButton
+            title={t(result ? 'common.retry' : 'common.loading')}
+            disabled={!result}
+            onPress={reloadOffers}
+          />
+        )}
+      </ActionBar>
+    </>
+  );
+}

@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+
+import { Card } from '../../components/Card';
+import { OptionList } from '../../components/question/OptionList';
+import { QuestionStem } from '../../components/question/QuestionStem';
+import { useUnitTitle } from '../../hooks/useUnitTitle';
+import { AnswerFeedback } from './AnswerFeedback';
+import { BookmarkButton } from './BookmarkButton';
+import type { AnsweredQuestion } from './QuestionStep';
+
+type Props = { answer: AnsweredQuestion; tag?: string };
+
+/** A question as it was presented, with its feedback, for the lists that follow a round or mock. */
+export function AnsweredQuestionCard({ answer, tag }: Props): ReactElement {
+  const { question, optionOrder, chosenIndex, verdict } = answer;
+  const getUnitTitle = useUnitTitle();
+  return (
+    <Card>
+      <QuestionStem
+        stem={question.stem}
+        tag={tag ?? getUnitTitle(question.topic)}
+        accent="gray"
+        trailing={<BookmarkButton questionId={question.id} />}
+      />
+      <OptionList
+        options={question.options}
+        optionOrder={optionOrder}
+        chosenIndex={chosenIndex}
+        correctIndex={question.correctIndex}
+      />
+      <AnswerFeedback question={question} chosenIndex={chosenIndex} verdict={verdict} />
+    </Card>
+  );
+}

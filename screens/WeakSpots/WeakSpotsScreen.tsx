@@ -1,0 +1,48 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { MessageScreen } from '../../components/layout/MessageScreen';
+import { AREAS } from '../../consts/areas';
+import type { ScreenProps } from '../../navigation/types';
+import { useAppSelector } from '../../store/hooks';
+import { selectWeakSpots } from '../../store/selectors/queues';
+import { QuestionStep } from '../Question/QuestionStep';
+
+export function WeakSpotsScreen({ navigation }: ScreenProps<'WeakSpots'>): ReactElement {
+  const { t } = useTranslation();
+  const weakSpots = useAppSelector(selectWeakSpots);
+  const [initialCount] = useState(weakSpots.length);
+  // The question stays on screen for its feedback after the answer has moved it in the queue.
+  const [step, setStep] = useState({ index: 0, question: weakSpots[0] });
+  const title = t('common.area.weakSpots');
+
+  if (!step.question) {
+    return (
+      <MessageScreen
+        {...AREAS.weakSpots}
+        headerTitle={title}
+        title={t('practice.weakSpots.emptyTitle')}
+        message={t('practice.weakSpots.emptyMessage')}
+        action={{
+          title: t('practice.open'),
+          onPress: () => navigation.popTo('Tabs', { screen: 'Practice' }),
+        }}
+        onClose={navigation.goBack}
+      />
+    );
+  }
+  const progress = {
+    fraction: Math.max(0, 1 - weakSpots.length / initialCount),
+    text: t('practice.weakSpots.remaining', { count: weakSpots.length }),
+  };
+  return (
+    <QuestionStep
+      key={step.index}
+      question={step.question}
+      mode="weak"
+      title={title}
+      progress={progress}
+      onNext={() => setStep({ index: step.index + 1, question: weakSpots[0] })}
+    />
+  );
+}

@@ -1,0 +1,31 @@
+import type { ReminderPermission } from '../../services/reminders/ReminderService';
+import { reminderPermissionRead } from '../slices/deviceSlice';
+import { settingsChanged } from '../slices/settingsSlice';
+import type { AppThunk } from '../types';
+
+const DEFAULT_REMINDER_TIME = '19:00';
+
+export function readReminderPermission(): AppThunk<Promise<void>> {
+  return async (dispatch, _, { services }) => {
+    try {
+      dispatch(reminderPermissionRead(await services.reminders.getPermission()));
+    } catch (error) {
+      services.logError('Reading the notification permission failed', error);
+    }
+  };
+}
+
+/** Asks for the permission and, when it is granted, turns the reminder on. */
+export function enableReminder(channelName: string): AppThunk<Promise<void>> {
+  return async (dispatch, _, { services }) => {
+    const permission = await services.reminders
+      .requestPermission(channelName)
+      .catch((error: unknown): ReminderPermission => {
+        services.logError('Requesting the notification permission failed', error);
+        return 'denied';
+      });
+    dispatch(reminderPermissionRead(permission));
+    if (permission === 'granted')
+      dispatch(settingsChanged({ reminderTime: DEFAULT_REMINDER_TIME }));
+  };
+}

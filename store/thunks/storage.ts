@@ -1,0 +1,5 @@
+import type { AppThunk } from '../types';
+
+export function retryWrites(): AppThunk<Promise<void>> {
+  return (_, __, { database }) => database.writeQueue.flushWrites();
+}
