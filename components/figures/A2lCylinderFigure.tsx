@@ -81,10 +81,16 @@ export function A2lCylinderFigure(): ReactElement {
         text="Prevents mix-ups with A1"
       />
       <Leader points="145,12 118,12 90,40" />
-      <Label x={150} y={55} anchor="start" title="Spring-loaded relief valve" />
+      <Label
+        x={150}
+        y={55}
+        anchor="start"
+        title="Spring-loaded relief valve"
+        text="Some have a rupture disc"
+      />
       <Leader points="145,51 110,51 92,59" />
-      <Label x={150} y={83} anchor="start" title="Red band: flammable" accent="red" />
-      <Leader points="145,79 126,79 104,91" />
+      <Label x={150} y={95} anchor="start" title="Red band: flammable" accent="red" />
+      <Leader points="145,91 104,91" />
       <Stroke d="M88 174H154" width={1} isDashed />
       <HazardLabel x={224} y={174} />
       <Label x={224} y={252} title="DOT Division 2.1 label" />
