@@ -1,8 +1,8 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useLayout } from '../hooks/useLayout';
 import { Row, Stack } from './Stack';
+import { useLayout } from '../hooks/useLayout';
 
 /** Buttons of equal width, stacked when the text is large. The primary one comes last. */
 export function ButtonRow({ children }: { children: ReactNode }): ReactElement {

@@ -2,11 +2,11 @@ import { parseISO } from 'date-fns/parseISO';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AppText } from './AppText';
 import { radii } from '../consts/layout';
 import type { AccentName } from '../consts/palette';
 import type { LocalDate } from '../domain/localDate';
 import { usePalette } from '../hooks/usePalette';
-import { AppText } from './AppText';
 
 const SIZE = 34;
 

@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
+import { Touchable } from './Touchable';
 import { radii, spacing } from '../consts/layout';
 import { usePalette } from '../hooks/usePalette';
-import { Touchable } from './Touchable';
 
 type Props = {
   /** Makes the whole card one button. */

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { MIN_TOUCH_SIZE, radii, spacing } from '../consts/layout';
-import { useLayout } from '../hooks/useLayout';
-import { usePalette } from '../hooks/usePalette';
 import { AppText } from './AppText';
 import type { Choice } from './PillTabs';
 import { Stack } from './Stack';
 import { Touchable } from './Touchable';
+import { MIN_TOUCH_SIZE, radii, spacing } from '../consts/layout';
+import { useLayout } from '../hooks/useLayout';
+import { usePalette } from '../hooks/usePalette';
 
 type Props<Value> = {
   label: string;

@@ -8,10 +8,10 @@ import Animated, {
 } from 'react-native-reanimated';
 import { Circle, G, Path, Svg } from 'react-native-svg';
 
+import { AppText } from './AppText';
 import type { AccentName } from '../consts/palette';
 import { READY_SCORE } from '../domain/readiness';
 import { usePalette } from '../hooks/usePalette';
-import { AppText } from './AppText';
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);

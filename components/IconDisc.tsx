@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Icon } from './Icon';
 import type { AreaStyle } from '../consts/areas';
 import { radii } from '../consts/layout';
 import { usePalette } from '../hooks/usePalette';
-import { Icon } from './Icon';
 
 type Props = AreaStyle & { size?: number };
 

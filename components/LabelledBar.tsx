@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../consts/layout';
-import type { AccentName } from '../consts/palette';
 import { AppText } from './AppText';
 import { ProgressBar } from './ProgressBar';
 import { Row } from './Stack';
+import { spacing } from '../consts/layout';
+import type { AccentName } from '../consts/palette';
 
 type Props = { label: string; value: string; fraction: number; accent: AccentName };
 

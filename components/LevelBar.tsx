@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { calculateLevelStartXp } from '../domain/xp';
 import { LabelledBar } from './LabelledBar';
+import { calculateLevelStartXp } from '../domain/xp';
 
 export function LevelBar({ level, xp }: { level: number; xp: number }): ReactElement {
   const { t } = useTranslation();

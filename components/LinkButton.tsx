@@ -2,10 +2,10 @@ import ExternalLinkIcon from 'lucide-react-native/icons/external-link';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useServices } from '../hooks/useServices';
 import { Notice } from './Notice';
 import { PillButton } from './PillButton';
 import { Stack } from './Stack';
+import { useServices } from '../hooks/useServices';
 
 type Props = { title: string; url: string; variant?: 'primary' | 'secondary' };
 

@@ -2,13 +2,13 @@ import ChevronRightIcon from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { type PressableProps, StyleSheet, View } from 'react-native';
 
-import type { AreaStyle } from '../consts/areas';
-import { MIN_TOUCH_SIZE, spacing } from '../consts/layout';
-import type { Tone } from '../consts/tones';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { IconDisc } from './IconDisc';
 import { Touchable } from './Touchable';
+import type { AreaStyle } from '../consts/areas';
+import { MIN_TOUCH_SIZE, spacing } from '../consts/layout';
+import type { Tone } from '../consts/tones';
 
 type Props = Pick<PressableProps, 'role' | 'aria-checked' | 'aria-label' | 'disabled'> & {
   title: string;

@@ -8,12 +8,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Calendar, type DateData } from 'react-native-calendars';
 
-import { spacing } from '../consts/layout';
-import { type LocalDate, toLocalDate } from '../domain/localDate';
-import { usePalette } from '../hooks/usePalette';
 import { AppText } from './AppText';
 import { RoundButton } from './RoundButton';
 import { Row } from './Stack';
+import { spacing } from '../consts/layout';
+import { type LocalDate, toLocalDate } from '../domain/localDate';
+import { usePalette } from '../hooks/usePalette';
 
 type DayRenderer = (date: LocalDate) => ReactElement;
 

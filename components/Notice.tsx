@@ -3,12 +3,12 @@ import InfoIcon from 'lucide-react-native/icons/info';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AppText } from './AppText';
+import { Icon } from './Icon';
 import { radii, spacing } from '../consts/layout';
 import type { AccentName } from '../consts/palette';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { usePalette } from '../hooks/usePalette';
-import { AppText } from './AppText';
-import { Icon } from './Icon';
 
 type Props = {
   accent: AccentName;

@@ -2,9 +2,9 @@ import { Button } from '@rneui/themed';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 
+import { Icon } from './Icon';
 import { getToneColor, type Tone } from '../consts/tones';
 import { usePalette } from '../hooks/usePalette';
-import { Icon } from './Icon';
 
 type Variant = 'primary' | 'secondary' | 'destructive';
 

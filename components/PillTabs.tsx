@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
 import { MIN_TOUCH_SIZE, radii } from '../consts/layout';
 import type { AccentName } from '../consts/palette';
 import { usePalette } from '../hooks/usePalette';
-import { AppText } from './AppText';
-import { Touchable } from './Touchable';
 
 const TAB_HEIGHT = 36;
 

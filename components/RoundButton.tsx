@@ -2,11 +2,11 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
 import { MIN_TOUCH_SIZE, radii } from '../consts/layout';
 import type { AccentName } from '../consts/palette';
 import { usePalette } from '../hooks/usePalette';
-import { Icon } from './Icon';
-import { Touchable } from './Touchable';
 
 const SIZE = 40;
 

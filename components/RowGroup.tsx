@@ -2,8 +2,8 @@ import { Divider } from '@rneui/themed';
 import { Children, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { spacing } from '../consts/layout';
 import { Card } from './Card';
+import { spacing } from '../consts/layout';
 
 /** A card of rows with a divider between each two. */
 export function RowGroup({ children }: { children: ReactNode }): ReactElement {

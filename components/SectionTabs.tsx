@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { PillTabs } from './PillTabs';
 import type { AccentName } from '../consts/palette';
 import type { SectionId } from '../domain/types/content';
-import { PillTabs } from './PillTabs';
 
 type Props = {
   sectionIds: readonly SectionId[];

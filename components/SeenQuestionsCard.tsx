@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { sumValues } from '../domain/collections';
-import type { Coverage } from '../domain/coverage';
 import { Card } from './Card';
 import { LabelledBar } from './LabelledBar';
+import { sumValues } from '../domain/collections';
+import type { Coverage } from '../domain/coverage';
 
 export function SeenQuestionsCard({ units }: { units: readonly Coverage[] }): ReactElement {
   const { t } = useTranslation();

@@ -2,10 +2,10 @@ import CheckIcon from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Icon } from './Icon';
 import { radii } from '../consts/layout';
 import type { AccentName } from '../consts/palette';
 import { usePalette } from '../hooks/usePalette';
-import { Icon } from './Icon';
 
 type Props = { selected: boolean; shape: 'radio' | 'checkbox'; accent?: AccentName };
 

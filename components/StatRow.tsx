@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AppText } from './AppText';
+import { Card } from './Card';
 import { spacing } from '../consts/layout';
 import type { Tone } from '../consts/tones';
 import { useLayout } from '../hooks/useLayout';
-import { AppText } from './AppText';
-import { Card } from './Card';
 
 export type Stat = { label: string; value: string; tone?: Tone };
 

@@ -1,12 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { AreaStyle } from '../consts/areas';
-import { DIALOG_MAX_WIDTH, spacing } from '../consts/layout';
 import { AppText } from './AppText';
 import { Celebration } from './Celebration';
 import { IconDisc } from './IconDisc';
 import { Stack } from './Stack';
+import type { AreaStyle } from '../consts/areas';
+import { DIALOG_MAX_WIDTH, spacing } from '../consts/layout';
 
 type Props = AreaStyle & {
   title: string;

@@ -2,12 +2,12 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { MIN_TOUCH_SIZE, radii } from '../consts/layout';
-import type { AccentName } from '../consts/palette';
-import { usePalette } from '../hooks/usePalette';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
+import { MIN_TOUCH_SIZE, radii } from '../consts/layout';
+import type { AccentName } from '../consts/palette';
+import { usePalette } from '../hooks/usePalette';
 
 type Props = { text: string; accent: AccentName; icon?: LucideIcon };
 

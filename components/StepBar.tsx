@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { AccentName } from '../consts/palette';
 import { AppText } from './AppText';
 import { ProgressBar } from './ProgressBar';
 import { Row } from './Stack';
+import type { AccentName } from '../consts/palette';
 
 type Props = { fraction: number; text: string; accent: AccentName };
 

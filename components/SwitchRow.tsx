@@ -1,9 +1,9 @@
 import { Switch } from '@rneui/themed';
 import type { ReactElement } from 'react';
 
+import { ListRow } from './ListRow';
 import type { AreaStyle } from '../consts/areas';
 import { spacing } from '../consts/layout';
-import { ListRow } from './ListRow';
 
 type Props = {
   title: string;

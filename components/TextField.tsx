@@ -1,10 +1,10 @@
 import { Input, type InputProps } from '@rneui/themed';
 import { type ReactElement, useState } from 'react';
 
-import { useAnnouncement } from '../hooks/useAnnouncement';
-import { usePalette } from '../hooks/usePalette';
 import { AppText } from './AppText';
 import { Stack } from './Stack';
+import { useAnnouncement } from '../hooks/useAnnouncement';
+import { usePalette } from '../hooks/usePalette';
 
 type Props = Omit<InputProps, 'label' | 'ref'> & { label: string };
 

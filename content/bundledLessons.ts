@@ -1,4 +1,3 @@
-import type { Lesson } from '../domain/types/content';
 import coreCylindersShipping from './lessons/core-cylinders-shipping.json';
 import coreEvacuation from './lessons/core-evacuation.json';
 import coreFlammableRefrigerants from './lessons/core-flammable-refrigerants.json';
@@ -26,6 +25,7 @@ import t3LeakRepair from './lessons/t3-leak-repair.json';
 import t3RecoveryCharging from './lessons/t3-recovery-charging.json';
 import t3RecoveryRequirements from './lessons/t3-recovery-requirements.json';
 import t3Safety from './lessons/t3-safety.json';
+import type { Lesson } from '../domain/types/content';
 
 /** In the order of units.json. */
 export const bundledLessons: Lesson[] = [

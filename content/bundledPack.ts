@@ -1,4 +1,3 @@
-import type { Unit } from '../domain/types/content';
 import { bundledLessons } from './bundledLessons';
 import { bundledQuestions } from './bundledQuestions';
 import citations from './citations.json';
@@ -6,6 +5,7 @@ import type { ContentPack } from './ContentPack';
 import figures from './figures.json';
 import manifest from './manifest.json';
 import units from './units.json';
+import type { Unit } from '../domain/types/content';
 
 /** The content tests check the JSON files against their schemas. */
 export const bundledPack: ContentPack = {

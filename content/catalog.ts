@@ -1,7 +1,7 @@
-import { groupItems } from '../domain/collections';
-import type { Lesson, Question, Unit } from '../domain/types/content';
 import type { ContentPack } from './ContentPack';
 import { findQuestionFault } from './findQuestionFault';
+import { groupItems } from '../domain/collections';
+import type { Lesson, Question, Unit } from '../domain/types/content';
 
 /** The validated pack with its indexes. Stored progress may name ids that it does not hold. */
 export type Catalog = Omit<ContentPack, 'questions'> & {

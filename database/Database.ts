@@ -1,8 +1,3 @@
-import { replayEvents } from '../domain/progress/applyEvent';
-import type { Entitlement } from '../domain/types/entitlement';
-import type { ProgressEvent } from '../domain/types/events';
-import type { Progress } from '../domain/types/progress';
-import type { Settings } from '../domain/types/settings';
 import { CHUNK_SIZE, decodeLine, getChunkIndex, joinChunk, splitChunk, TOMBSTONE } from './chunks';
 import {
   ACTIVE_GENERATION_KEY,
@@ -17,6 +12,11 @@ import type { KeyValueStorage, StorageEntry } from './keyValueStorage';
 import { createRecordDecoder, getSchemaVersion, type Migration } from './migrations';
 import { type DigestFunction, encodeSnapshot } from './snapshot';
 import { WriteQueue } from './WriteQueue';
+import { replayEvents } from '../domain/progress/applyEvent';
+import type { Entitlement } from '../domain/types/entitlement';
+import type { ProgressEvent } from '../domain/types/events';
+import type { Progress } from '../domain/types/progress';
+import type { Settings } from '../domain/types/settings';
 
 /** Start-up replays fewer events than this. */
 export const SNAPSHOT_INTERVAL = 20;

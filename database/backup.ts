@@ -1,10 +1,10 @@
 import { z } from 'zod';
 
-import type { ProgressEvent } from '../domain/types/events';
-import type { Settings } from '../domain/types/settings';
 import { createRecordDecoder, getSchemaVersion, type Migration, MIGRATIONS } from './migrations';
 import { parseJson } from './parseJson';
 import { versionedSchema } from './schemas';
+import type { ProgressEvent } from '../domain/types/events';
+import type { Settings } from '../domain/types/settings';
 
 export const MAX_BACKUP_MEGABYTES = 50;
 export const MAX_BACKUP_BYTES = MAX_BACKUP_MEGABYTES * 1_000_000;

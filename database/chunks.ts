@@ -1,6 +1,6 @@
-import type { ProgressEvent } from '../domain/types/events';
 import type { RecordDecoder } from './migrations';
 import { parseJson } from './parseJson';
+import type { ProgressEvent } from '../domain/types/events';
 
 /** A chunk holds up to this many events, one JSON value per line. */
 export const CHUNK_SIZE = 100;

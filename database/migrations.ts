@@ -1,6 +1,6 @@
+import { eventSchema, settingsSchema } from './schemas';
 import type { ProgressEvent } from '../domain/types/events';
 import type { Settings } from '../domain/types/settings';
-import { eventSchema, settingsSchema } from './schemas';
 
 /** Upgrades records by one schema version. A kind that did not change needs no function. */
 export type Migration = Partial<Record<'event' | 'settings', (record: unknown) => unknown>>;

@@ -1,10 +1,10 @@
-import type { Entitlement } from '../domain/types/entitlement';
-import type { Progress } from '../domain/types/progress';
-import type { Settings } from '../domain/types/settings';
 import { Database, type DatabaseOptions, SNAPSHOT_INTERVAL } from './Database';
 import { ACTIVE_GENERATION_KEY, getQuarantineKey } from './keys';
 import { getSchemaVersion } from './migrations';
 import { readStoredData } from './readStoredData';
+import type { Entitlement } from '../domain/types/entitlement';
+import type { Progress } from '../domain/types/progress';
+import type { Settings } from '../domain/types/settings';
 
 export type OpenedDatabase = {
   database: Database;

@@ -1,5 +1,3 @@
-import { type Entitlement, FREE_ENTITLEMENT } from '../domain/types/entitlement';
-import type { Settings } from '../domain/types/settings';
 import { TOMBSTONE } from './chunks';
 import {
   ACTIVE_GENERATION_KEY,
@@ -16,6 +14,8 @@ import { parseJson } from './parseJson';
 import { type DamagedRecord, type LogReplay, replayLog } from './replayLog';
 import { entitlementSchema, generationSchema, versionedSchema } from './schemas';
 import { decodeSnapshot, type DigestFunction } from './snapshot';
+import { type Entitlement, FREE_ENTITLEMENT } from '../domain/types/entitlement';
+import type { Settings } from '../domain/types/settings';
 
 export class NewerSchemaError extends Error {
   constructor(storedVersion: number, schemaVersion: number) {

@@ -1,11 +1,11 @@
-import { applyEvent } from '../domain/progress/applyEvent';
-import { createProgress } from '../domain/progress/createProgress';
-import type { ProgressEvent } from '../domain/types/events';
-import type { Progress } from '../domain/types/progress';
 import { CHUNK_SIZE, decodeLine, getChunkIndex, joinChunk, splitChunk, TOMBSTONE } from './chunks';
 import { countChunks, type Generation, getChunkKey } from './keys';
 import type { KeyValueStorage } from './keyValueStorage';
 import type { RecordDecoder } from './migrations';
+import { applyEvent } from '../domain/progress/applyEvent';
+import { createProgress } from '../domain/progress/createProgress';
+import type { ProgressEvent } from '../domain/types/events';
+import type { Progress } from '../domain/types/progress';
 
 /** A stored value that failed validation, and the value that replaces it. */
 export type DamagedRecord = { key: string; damagedText: string; repairedText: string };

@@ -2,11 +2,11 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { DevSettings, Platform } from 'react-native';
 
 import { App } from '../App';
-import { bundledPack } from '../content/bundledPack';
-import type { Services } from '../services/Services';
 import { BILLING_FAKE_MODES } from './billing-fake';
 import { createDevServices, type LaunchOptions } from './createDevServices';
 import { type ScenarioName, SCENARIOS } from './scenarios';
+import { bundledPack } from '../content/bundledPack';
+import type { Services } from '../services/Services';
 
 const SCENARIO_NAMES = Object.keys(SCENARIOS) as ScenarioName[];
 

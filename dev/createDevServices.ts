@@ -1,9 +1,15 @@
 import { Platform } from 'react-native';
 
+import { type BillingFakeMode, createBillingFake } from './billing-fake';
+import { createRemindersFake } from './reminders-fake';
 import { ENTITLEMENT_KEY } from '../database/keys';
 import { parseJson } from '../database/parseJson';
 import { entitlementSchema } from '../database/schemas';
 import { isPaidAt } from '../domain/entitlement';
+import { browserBackupFiles } from './browser/browserBackupFiles';
+import { BrowserTimePicker } from './browser/BrowserTimePicker';
+import { type Scenario, type ScenarioName, SCENARIOS } from './scenarios';
+import { storeScenario } from './storeScenario';
 import { FREE_ENTITLEMENT } from '../domain/types/entitlement';
 import { deviceBackupFiles } from '../services/backupFiles/deviceBackupFiles';
 import { baseServices } from '../services/baseServices';
@@ -11,12 +17,6 @@ import { deviceReminders } from '../services/reminders/deviceReminders';
 import type { ReminderPermission } from '../services/reminders/ReminderService';
 import type { Services } from '../services/Services';
 import { DeviceTimePicker } from '../services/timePicker/DeviceTimePicker';
-import { type BillingFakeMode, createBillingFake } from './billing-fake';
-import { browserBackupFiles } from './browser/browserBackupFiles';
-import { BrowserTimePicker } from './browser/BrowserTimePicker';
-import { createRemindersFake } from './reminders-fake';
-import { type Scenario, type ScenarioName, SCENARIOS } from './scenarios';
-import { storeScenario } from './storeScenario';
 
 const BILLING_DELAY_MS = 400;
 

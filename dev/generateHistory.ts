@@ -2,6 +2,7 @@ import { addMinutes } from 'date-fns/addMinutes';
 import { startOfDay } from 'date-fns/startOfDay';
 import { subDays } from 'date-fns/subDays';
 
+import { createSeededRandom } from './seededRandom';
 import { toLocalDate } from '../domain/localDate';
 import { createMockAttempt } from '../domain/mockDraw';
 import { gradeMockAttempt } from '../domain/mockGrading';
@@ -11,7 +12,6 @@ import type { EventOfType, ProgressEvent, StudyDay } from '../domain/types/event
 import type { MockExamId } from '../domain/types/mock';
 import type { AnswerMode } from '../domain/types/progress';
 import { DEFAULT_SETTINGS } from '../domain/types/settings';
-import { createSeededRandom } from './seededRandom';
 
 export type HistoryPlan = {
   questions: readonly Question[];

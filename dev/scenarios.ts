@@ -1,5 +1,6 @@
 import { subDays } from 'date-fns/subDays';
 
+import { generateHistory, type HistoryPlan } from './generateHistory';
 import { bundledPack } from '../content/bundledPack';
 import { loadCatalog } from '../content/catalog';
 import { FREE_QUESTION_COUNT } from '../domain/access';
@@ -9,7 +10,6 @@ import type { Question } from '../domain/types/content';
 import { type Entitlement, FREE_ENTITLEMENT } from '../domain/types/entitlement';
 import type { ProgressEvent } from '../domain/types/events';
 import { DEFAULT_SETTINGS, type Settings } from '../domain/types/settings';
-import { generateHistory, type HistoryPlan } from './generateHistory';
 
 export type Scenario = {
   /** Null leaves the app at Onboarding. */

@@ -1,7 +1,7 @@
+import type { Scenario } from './scenarios';
 import { MIGRATIONS } from '../database/migrations';
 import { openDatabase } from '../database/openDatabase';
 import type { Services } from '../services/Services';
-import type { Scenario } from './scenarios';
 
 /** Replaces the stored records with those of `scenario`, through the app's own database. */
 export async function storeScenario(

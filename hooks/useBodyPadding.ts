@@ -2,8 +2,8 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { spacing } from '../consts/layout';
 import { useGutters } from './useGutters';
+import { spacing } from '../consts/layout';
 
 type Padding = Record<'paddingTop' | 'paddingBottom' | 'paddingLeft' | 'paddingRight', number>;
 

@@ -1,11 +1,11 @@
 import { endOfDay } from 'date-fns/endOfDay';
 import { useEffect } from 'react';
 
+import { useAppStateChange } from './useAppStateChange';
+import { useServices } from './useServices';
 import { getPaidUntil } from '../domain/entitlement';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { clockRead } from '../store/slices/deviceSlice';
-import { useAppStateChange } from './useAppStateChange';
-import { useServices } from './useServices';
 
 /** Bounds how long a change of the device clock or time zone can go unnoticed. */
 const MAX_READ_INTERVAL_MS = 60_000;

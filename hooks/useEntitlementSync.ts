@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
 
-import { useAppDispatch } from '../store/hooks';
-import { verifyEntitlement } from '../store/thunks/billing';
 import { useAppStateChange } from './useAppStateChange';
 import { useServices } from './useServices';
+import { useAppDispatch } from '../store/hooks';
+import { verifyEntitlement } from '../store/thunks/billing';
 
 /** Checks ownership after the first screen, on each return to the app and on each store signal. */
 export function useEntitlementSync(): void {

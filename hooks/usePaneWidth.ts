@@ -1,8 +1,8 @@
 import { useWindowDimensions } from 'react-native';
 
-import { spacing } from '../consts/layout';
 import { useGutters } from './useGutters';
 import { useLayout } from './useLayout';
+import { spacing } from '../consts/layout';
 
 /** Returns the content width of the single column, or of one of two panes. */
 export function usePaneWidth(): number {

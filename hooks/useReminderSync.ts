@@ -1,11 +1,11 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useAppStateChange } from './useAppStateChange';
+import { useServices } from './useServices';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { selectSettings } from '../store/selectors/base';
 import { readReminderPermission } from '../store/thunks/reminder';
-import { useAppStateChange } from './useAppStateChange';
-import { useServices } from './useServices';
 
 /** Keeps the scheduled reminder equal to the settings, the language and the permission. */
 export function useReminderSync(): void {

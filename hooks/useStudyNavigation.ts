@@ -1,3 +1,4 @@
+import { useAppNavigation } from './useAppNavigation';
 import { getAccess } from '../domain/access';
 import { getMockExamId } from '../domain/mockDraw';
 import { isInTopics, type PracticeFilter } from '../domain/practiceFilter';
@@ -8,7 +9,6 @@ import { selectAccessContext, selectOpenQuestions } from '../store/selectors/acc
 import { selectCatalog } from '../store/selectors/base';
 import { selectVisibleActiveMocks } from '../store/selectors/mocks';
 import { startMock } from '../store/thunks/mocks';
-import { useAppNavigation } from './useAppNavigation';
 
 type StudyNavigation = {
   isLessonLocked(lessonId: string): boolean;

@@ -1,8 +1,8 @@
 import { createInstance, type i18n as I18n } from 'i18next';
 
-import type { Locale } from '../domain/types/settings';
 import { en } from './en';
 import { es } from './es';
+import type { Locale } from '../domain/types/settings';
 
 declare module 'i18next' {
   interface CustomTypeOptions {

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import type { TabParams } from './types';
 import { AppText } from '../components/AppText';
 import { Icon } from '../components/Icon';
 import { Touchable } from '../components/Touchable';
@@ -10,7 +11,6 @@ import { type AreaName, AREAS } from '../consts/areas';
 import { MIN_TOUCH_SIZE, radii, spacing } from '../consts/layout';
 import { useLayout } from '../hooks/useLayout';
 import { usePalette } from '../hooks/usePalette';
-import type { TabParams } from './types';
 
 const TAB_AREAS: Record<string, AreaName> = {
   Home: 'home',

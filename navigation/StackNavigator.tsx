@@ -2,6 +2,9 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { renderWithFocusedStore } from './FocusedStoreProvider';
+import { TabNavigator } from './TabNavigator';
+import type { StackParams } from './types';
 import { LegalScreen } from '../screens/Legal/LegalScreen';
 import { LessonScreen } from '../screens/Lesson/LessonScreen';
 import { LightningScreen } from '../screens/Lightning/LightningScreen';
@@ -17,9 +20,6 @@ import { ReviewScreen } from '../screens/Review/ReviewScreen';
 import { SettingsScreen } from '../screens/Settings/SettingsScreen';
 import { WeakSpotsScreen } from '../screens/WeakSpots/WeakSpotsScreen';
 import { useAppSelector } from '../store/hooks';
-import { renderWithFocusedStore } from './FocusedStoreProvider';
-import { TabNavigator } from './TabNavigator';
-import type { StackParams } from './types';
 
 const Stack = createNativeStackNavigator<StackParams>();
 

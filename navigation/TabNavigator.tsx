@@ -1,13 +1,13 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
+import { renderWithFocusedStore } from './FocusedStoreProvider';
+import { PillTabBar } from './PillTabBar';
+import type { TabParams } from './types';
 import { HomeScreen } from '../screens/Home/HomeScreen';
 import { LearnScreen } from '../screens/Learn/LearnScreen';
 import { PracticeScreen } from '../screens/Practice/PracticeScreen';
 import { ProgressScreen } from '../screens/Progress/ProgressScreen';
-import { renderWithFocusedStore } from './FocusedStoreProvider';
-import { PillTabBar } from './PillTabBar';
-import type { TabParams } from './types';
 
 const Tab = createBottomTabNavigator<TabParams>();
 

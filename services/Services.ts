@@ -3,11 +3,11 @@ import type { ComponentType } from 'react';
 import type { KeyValueStorage } from '../database/keyValueStorage';
 import type { DigestFunction } from '../database/snapshot';
 import type { RandomSource } from '../domain/random';
-import type { Appearance, Locale } from '../domain/types/settings';
 import type { BackupFileService } from './backupFiles/BackupFileService';
 import type { BillingService } from './billing/BillingService';
 import type { ReminderService } from './reminders/ReminderService';
 import type { TimePickerProps } from './timePicker/TimePickerProps';
+import type { Appearance, Locale } from '../domain/types/settings';
 
 export type Clock = {
   /** Wall-clock epoch time. It can jump in either direction. */

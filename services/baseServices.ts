@@ -4,8 +4,8 @@ import * as Haptics from 'expo-haptics';
 import { getLocales } from 'expo-localization';
 import { Appearance, Linking } from 'react-native';
 
-import type { Locale } from '../domain/types/settings';
 import type { HapticKind, Services } from './Services';
+import type { Locale } from '../domain/types/settings';
 
 const HAPTICS: Record<HapticKind, () => Promise<void>> = {
   selection: () => Haptics.selectionAsync(),

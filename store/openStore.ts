@@ -5,14 +5,14 @@ import {
   type UnknownAction,
 } from '@reduxjs/toolkit';
 
+import { createPersistenceMiddleware } from './persistenceMiddleware';
+import { sliceReducers } from './sliceReducers';
 import { loadCatalog } from '../content/catalog';
 import type { ContentPack } from '../content/ContentPack';
 import { MIGRATIONS } from '../database/migrations';
 import { openDatabase } from '../database/openDatabase';
 import { DEFAULT_SETTINGS } from '../domain/types/settings';
 import type { Services } from '../services/Services';
-import { createPersistenceMiddleware } from './persistenceMiddleware';
-import { sliceReducers } from './sliceReducers';
 import { createDeviceState } from './slices/deviceSlice';
 import { writeFailureChanged } from './slices/noticesSlice';
 import type { RootState, ThunkContext } from './types';

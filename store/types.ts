@@ -1,9 +1,9 @@
 import type { ThunkAction, UnknownAction } from '@reduxjs/toolkit';
 
+import type { sliceReducers } from './sliceReducers';
 import type { Catalog } from '../content/catalog';
 import type { Database } from '../database/Database';
 import type { Services } from '../services/Services';
-import type { sliceReducers } from './sliceReducers';
 
 type SliceReducers = typeof sliceReducers;
 

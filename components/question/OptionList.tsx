@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../consts/layout';
 import { OptionButton, type OptionState } from './OptionButton';
+import { spacing } from '../../consts/layout';
 
 const OPTION_LETTERS = 'ABCD';
 

@@ -1,10 +1,10 @@
-import type { ProgressEvent } from '../types/events';
-import type { Progress } from '../types/progress';
 import { applyAnswerRecorded, applyBookmarkChanged } from './answers';
 import { createProgress } from './createProgress';
 import { applyDailyGoalChanged } from './days';
 import { applyLessonCardViewed, applyLessonCompleted } from './lessons';
 import { applyMockQuestionEvent, applyMockStarted, applyMockSubmitted } from './mocks';
+import type { ProgressEvent } from '../types/events';
+import type { Progress } from '../types/progress';
 
 /**
  * The one reducer of the event log. It modifies `progress` in place: the store passes an Immer

@@ -3,6 +3,7 @@ import SettingsIcon from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DailyMeters } from './DailyMeters';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { RoundButton } from '../../components/RoundButton';
 import { PillLink } from '../../components/StatusPill';
@@ -10,7 +11,6 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useLayout } from '../../hooks/useLayout';
 import { useAppSelector } from '../../store/hooks';
 import { selectCurrentStreak } from '../../store/selectors/activity';
-import { DailyMeters } from './DailyMeters';
 
 export function HomeHeader(): ReactElement {
   const { t } = useTranslation();

@@ -2,6 +2,14 @@ import XIcon from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { BookingCard } from './BookingCard';
+import { ContinueCard } from './ContinueCard';
+import { DailyMeters } from './DailyMeters';
+import { ExamDateLink } from './ExamDateLink';
+import { HomeHeader } from './HomeHeader';
+import { ReadinessCard } from './ReadinessCard';
+import { StudyPlan } from './StudyPlan';
+import { StudyTiles } from './StudyTiles';
 import { Panes } from '../../components/layout/Panes';
 import { Screen } from '../../components/layout/Screen';
 import { Notice } from '../../components/Notice';
@@ -12,14 +20,6 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectSettings } from '../../store/selectors/base';
 import { selectIsTimeToBook } from '../../store/selectors/coach';
 import { settingsChanged } from '../../store/slices/settingsSlice';
-import { BookingCard } from './BookingCard';
-import { ContinueCard } from './ContinueCard';
-import { DailyMeters } from './DailyMeters';
-import { ExamDateLink } from './ExamDateLink';
-import { HomeHeader } from './HomeHeader';
-import { ReadinessCard } from './ReadinessCard';
-import { StudyPlan } from './StudyPlan';
-import { StudyTiles } from './StudyTiles';
 
 export function HomeScreen(): ReactElement {
   const { t } = useTranslation();

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { usePlanItemDescription } from './usePlanItemDescription';
 import { AppText } from '../../components/AppText';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
@@ -9,7 +10,6 @@ import { TitledSection } from '../../components/TitledSection';
 import type { StudySchedule } from '../../domain/studySchedule';
 import { useAppSelector } from '../../store/hooks';
 import { selectStudyPlan, selectStudySchedule } from '../../store/selectors/coach';
-import { usePlanItemDescription } from './usePlanItemDescription';
 
 function ScheduleNote({ schedule }: { schedule: StudySchedule }): ReactElement | null {
   const { t } = useTranslation();

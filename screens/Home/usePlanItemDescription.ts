@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import type { ActionDescription } from './ActionCard';
 import { AREAS, LOCKED_STYLE } from '../../consts/areas';
 import { MOCK_SECTION_SIZE } from '../../domain/mockDraw';
 import { createUnitFilter } from '../../domain/practiceFilter';
@@ -7,7 +8,6 @@ import type { PlanItem } from '../../domain/studyPlan';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useStudyNavigation } from '../../hooks/useStudyNavigation';
 import { useUnitTitle } from '../../hooks/useUnitTitle';
-import type { ActionDescription } from './ActionCard';
 
 /** Returns a function that gives a plan item its wording, its icon and what a tap opens. */
 export function usePlanItemDescription(): (item: PlanItem) => ActionDescription {

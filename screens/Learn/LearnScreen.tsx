@@ -1,6 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { UnitCard } from './UnitCard';
+import { UnitProgress } from './UnitProgress';
 import { Card } from '../../components/Card';
 import { ListBody } from '../../components/layout/ListBody';
 import { Panes } from '../../components/layout/Panes';
@@ -13,8 +15,6 @@ import { usePalette } from '../../hooks/usePalette';
 import { useSectionSelection } from '../../hooks/useSectionSelection';
 import { useAppSelector } from '../../store/hooks';
 import { selectVisibleUnits } from '../../store/selectors/base';
-import { UnitCard } from './UnitCard';
-import { UnitProgress } from './UnitProgress';
 
 export function LearnScreen(): ReactElement {
   const { t } = useTranslation();

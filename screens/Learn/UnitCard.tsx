@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { LessonRow } from './LessonRow';
+import { UnitProgress } from './UnitProgress';
 import { RowGroup } from '../../components/RowGroup';
 import { spacing } from '../../consts/layout';
 import type { Unit } from '../../domain/types/content';
 import { useAppSelector } from '../../store/hooks';
 import { selectCatalog } from '../../store/selectors/base';
-import { LessonRow } from './LessonRow';
-import { UnitProgress } from './UnitProgress';
 
 export function UnitCard({ unit }: { unit: Unit }): ReactElement {
   const lessons = useAppSelector(selectCatalog).lessonsByUnitId.get(unit.id) ?? [];

@@ -1,6 +1,10 @@
 import { type ReactElement, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CardPager } from './CardPager';
+import { LessonFigure } from './LessonFigure';
+import { LessonMarkdown } from './LessonMarkdown';
+import { LessonOutline } from './LessonOutline';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { ActionBar } from '../../components/layout/ActionBar';
@@ -17,10 +21,6 @@ import { useLayout } from '../../hooks/useLayout';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectLessonProgress } from '../../store/selectors/base';
 import { viewLessonCard } from '../../store/thunks/lessons';
-import { CardPager } from './CardPager';
-import { LessonFigure } from './LessonFigure';
-import { LessonMarkdown } from './LessonMarkdown';
-import { LessonOutline } from './LessonOutline';
 
 type Props = { lesson: Lesson; onStartQuiz: () => void };
 

@@ -1,6 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { LessonFinish } from './LessonFinish';
+import { LessonReader } from './LessonReader';
 import { findQuestions } from '../../content/catalog';
 import type { ScreenProps } from '../../navigation/types';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
@@ -9,8 +11,6 @@ import { completeLesson } from '../../store/thunks/lessons';
 import { countCorrect } from '../Question/countCorrect';
 import { QuestionSequence } from '../Question/QuestionSequence';
 import type { AnsweredQuestion } from '../Question/QuestionStep';
-import { LessonFinish } from './LessonFinish';
-import { LessonReader } from './LessonReader';
 
 type Stage =
   | { name: 'reading' | 'quiz' }

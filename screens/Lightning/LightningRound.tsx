@@ -2,6 +2,9 @@ import PauseIcon from 'lucide-react-native/icons/pause';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { LightningQuestion } from './LightningQuestion';
+import { LightningTimer } from './LightningTimer';
+import { useLightningRound } from './useLightningRound';
 import { ActionBar } from '../../components/layout/ActionBar';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
@@ -11,9 +14,6 @@ import { RoundButton } from '../../components/RoundButton';
 import { StateMessage } from '../../components/StateMessage';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import type { AnsweredQuestion } from '../Question/QuestionStep';
-import { LightningQuestion } from './LightningQuestion';
-import { LightningTimer } from './LightningTimer';
-import { useLightningRound } from './useLightningRound';
 
 export function LightningRound({
   onFinish,

@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { LightningRound } from './LightningRound';
 import { ActionBar } from '../../components/layout/ActionBar';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
@@ -17,7 +18,6 @@ import { finishLightningRun } from '../../store/thunks/answers';
 import { countCorrect } from '../Question/countCorrect';
 import { MissedQuestionList } from '../Question/MissedQuestionList';
 import type { AnsweredQuestion } from '../Question/QuestionStep';
-import { LightningRound } from './LightningRound';
 
 type Stage =
   | { name: 'start' | 'playing' }

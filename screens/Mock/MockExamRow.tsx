@@ -3,6 +3,7 @@ import PlayIcon from 'lucide-react-native/icons/play';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { MockRules } from './MockRules';
 import { AppText } from '../../components/AppText';
 import { ButtonRow } from '../../components/ButtonRow';
 import { ListRow } from '../../components/ListRow';
@@ -23,7 +24,6 @@ import { useAppSelector } from '../../store/hooks';
 import { selectAccessContext } from '../../store/selectors/access';
 import { selectCatalog } from '../../store/selectors/base';
 import { selectVisibleActiveMocks } from '../../store/selectors/mocks';
-import { MockRules } from './MockRules';
 
 /** One exam. Tapping it opens the rules before a start, or the choice to resume or start over. */
 export function MockExamRow({ examId }: { examId: MockExamId }): ReactElement {

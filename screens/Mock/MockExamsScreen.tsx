@@ -2,6 +2,8 @@ import HistoryIcon from 'lucide-react-native/icons/history';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { MockExamRow } from './MockExamRow';
+import { MockHistoryRow } from './MockHistoryRow';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { ListBody } from '../../components/layout/ListBody';
@@ -17,8 +19,6 @@ import { useLayout } from '../../hooks/useLayout';
 import type { ScreenProps } from '../../navigation/types';
 import { useAppSelector } from '../../store/hooks';
 import { selectSubmittedMocks, selectVisibleMockExamIds } from '../../store/selectors/mocks';
-import { MockExamRow } from './MockExamRow';
-import { MockHistoryRow } from './MockHistoryRow';
 
 export function MockExamsScreen({ navigation }: ScreenProps<'MockExams'>): ReactElement {
   const { t } = useTranslation();

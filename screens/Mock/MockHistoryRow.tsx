@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { formatMockScore } from './formatScores';
+import { VerdictPill } from './VerdictPill';
 import { ListRow } from '../../components/ListRow';
 import { getMockExamId } from '../../domain/mockDraw';
 import { isMockPassed } from '../../domain/mockGrading';
 import type { MockSummary } from '../../domain/types/mock';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { formatMockScore } from './formatScores';
-import { VerdictPill } from './VerdictPill';
 
 export function MockHistoryRow({ summary }: { summary: MockSummary }): ReactElement {
   const { t } = useTranslation();

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { ReviewEntry } from './useSubmittedMock';
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
 import { TitledSection } from '../../components/TitledSection';
@@ -8,7 +9,6 @@ import { AREAS, LOCKED_STYLE } from '../../consts/areas';
 import { rankMissedUnits } from '../../domain/mockGrading';
 import { useStudyNavigation } from '../../hooks/useStudyNavigation';
 import { useUnitTitle } from '../../hooks/useUnitTitle';
-import type { ReviewEntry } from './useSubmittedMock';
 
 const MAX_UNIT_COUNT = 3;
 

@@ -2,6 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { MissedUnits } from './MissedUnits';
+import { ResultHeadline } from './ResultHeadline';
+import { ReviewEntryCard } from './ReviewEntryCard';
+import { ReviewUnavailable } from './ReviewUnavailable';
+import { SectionScoresCard } from './SectionScoresCard';
+import { useSubmittedMock } from './useSubmittedMock';
 import { Card } from '../../components/Card';
 import { ActionBar } from '../../components/layout/ActionBar';
 import { ListBody } from '../../components/layout/ListBody';
@@ -15,12 +21,6 @@ import { useLayout } from '../../hooks/useLayout';
 import type { ScreenProps } from '../../navigation/types';
 import { useAppSelector } from '../../store/hooks';
 import { selectMockSummary } from '../../store/selectors/mocks';
-import { MissedUnits } from './MissedUnits';
-import { ResultHeadline } from './ResultHeadline';
-import { ReviewEntryCard } from './ReviewEntryCard';
-import { ReviewUnavailable } from './ReviewUnavailable';
-import { SectionScoresCard } from './SectionScoresCard';
-import { useSubmittedMock } from './useSubmittedMock';
 
 export function MockResultScreen({
   route,

@@ -4,6 +4,9 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { ReviewEntryCard } from './ReviewEntryCard';
+import { ReviewUnavailable } from './ReviewUnavailable';
+import { type ReviewEntry, useSubmittedMock } from './useSubmittedMock';
 import { Card } from '../../components/Card';
 import { ListBody } from '../../components/layout/ListBody';
 import { PaneRow } from '../../components/layout/Panes';
@@ -17,9 +20,6 @@ import { AREAS } from '../../consts/areas';
 import { useLayout } from '../../hooks/useLayout';
 import { usePalette } from '../../hooks/usePalette';
 import type { ScreenProps } from '../../navigation/types';
-import { ReviewEntryCard } from './ReviewEntryCard';
-import { ReviewUnavailable } from './ReviewUnavailable';
-import { type ReviewEntry, useSubmittedMock } from './useSubmittedMock';
 
 const FILTERS = {
   all: () => true,

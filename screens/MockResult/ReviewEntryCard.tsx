@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { ReviewEntry } from './useSubmittedMock';
 import { Notice } from '../../components/Notice';
 import { AnsweredQuestionCard } from '../Question/AnsweredQuestionCard';
-import type { ReviewEntry } from './useSubmittedMock';
 
 export function ReviewEntryCard({ entry }: { entry: ReviewEntry }): ReactElement {
   const { t } = useTranslation();

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { SubmittedMock } from './useSubmittedMock';
 import { Notice } from '../../components/Notice';
 import { PillButton } from '../../components/PillButton';
 import { Spinner } from '../../components/Spinner';
-import type { SubmittedMock } from './useSubmittedMock';
 
 /** Stands in for an attempt's questions while they load, or when they cannot be read. */
 export function ReviewUnavailable({ mock }: { mock: SubmittedMock }): ReactElement | null {

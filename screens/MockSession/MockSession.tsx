@@ -3,6 +3,8 @@ import LayoutGridIcon from 'lucide-react-native/icons/layout-grid';
 import { type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { MockQuestion } from './MockQuestion';
+import { QuestionGrid } from './QuestionGrid';
 import { AppText } from '../../components/AppText';
 import { ButtonRow } from '../../components/ButtonRow';
 import { Card } from '../../components/Card';
@@ -23,8 +25,6 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useLayout } from '../../hooks/useLayout';
 import { useAppDispatch } from '../../store/hooks';
 import { openMockQuestion, toggleMockFlag } from '../../store/thunks/mocks';
-import { MockQuestion } from './MockQuestion';
-import { QuestionGrid } from './QuestionGrid';
 
 type Props = { attempt: MockAttempt; onSubmit: () => void };
 

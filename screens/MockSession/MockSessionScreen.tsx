@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
+import { MockSession } from './MockSession';
 import type { ScreenProps } from '../../navigation/types';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectActiveMock } from '../../store/selectors/mocks';
 import { submitMock } from '../../store/thunks/mocks';
-import { MockSession } from './MockSession';
 
 export function MockSessionScreen({
   route,

@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { GridCell } from './GridCell';
 import { AppText } from '../../components/AppText';
 import { Row, Stack } from '../../components/Stack';
 import { spacing } from '../../consts/layout';
 import { MOCK_SECTION_SIZE, sliceMockSection } from '../../domain/mockDraw';
 import { countUnanswered } from '../../domain/mockGrading';
 import type { MockAttempt } from '../../domain/types/mock';
-import { GridCell } from './GridCell';
 
 type Props = { attempt: MockAttempt; onOpen: (questionIndex: number) => void };
 

@@ -3,6 +3,8 @@ import BadgeCheckIcon from 'lucide-react-native/icons/badge-check';
 import { type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ManageSubscriptionButton } from './ManageSubscriptionButton';
+import { PlanChooser } from './PlanChooser';
 import { ActionBar } from '../../components/layout/ActionBar';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
@@ -12,8 +14,6 @@ import { StateMessage } from '../../components/StateMessage';
 import type { ScreenProps } from '../../navigation/types';
 import { useAppSelector } from '../../store/hooks';
 import { selectActiveTier } from '../../store/selectors/access';
-import { ManageSubscriptionButton } from './ManageSubscriptionButton';
-import { PlanChooser } from './PlanChooser';
 
 export function PaywallScreen({ route, navigation }: ScreenProps<'Paywall'>): ReactElement {
   const { t } = useTranslation();

@@ -2,6 +2,11 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { Benefits } from './Benefits';
+import { OfferCard } from './OfferCard';
+import { StoreRequestNotice } from './StoreRequestNotice';
+import { useOffers } from './useOffers';
+import { useStoreRequest } from './useStoreRequest';
 import { AppText } from '../../components/AppText';
 import { ActionBar } from '../../components/layout/ActionBar';
 import { ScrollBody } from '../../components/layout/ScrollBody';
@@ -14,11 +19,6 @@ import { FREE_QUESTION_COUNT } from '../../domain/access';
 import type { Tier } from '../../domain/types/entitlement';
 import type { Plan } from '../../domain/types/storeAnswer';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { Benefits } from './Benefits';
-import { OfferCard } from './OfferCard';
-import { StoreRequestNotice } from './StoreRequestNotice';
-import { useOffers } from './useOffers';
-import { useStoreRequest } from './useStoreRequest';
 
 /** The body and action bar of the Paywall for a learner who can still buy a plan. */
 export function PlanChooser({ activeTier }: { activeTier: Tier }): ReactElement {

@@ -2,8 +2,8 @@ import CircleCheckIcon from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Notice } from '../../components/Notice';
 import type { StoreRequest } from './useStoreRequest';
+import { Notice } from '../../components/Notice';
 
 export function StoreRequestNotice({
   request,

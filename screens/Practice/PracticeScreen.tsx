@@ -2,6 +2,7 @@ import BookmarkIcon from 'lucide-react-native/icons/bookmark';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { TopicList } from './TopicList';
 import { ActionBar } from '../../components/layout/ActionBar';
 import { Panes } from '../../components/layout/Panes';
 import { Screen } from '../../components/layout/Screen';
@@ -23,7 +24,6 @@ import { useAppSelector } from '../../store/hooks';
 import { selectIsPaid, selectOpenQuestions } from '../../store/selectors/access';
 import { selectQuestionStats, selectVisibleQuestions } from '../../store/selectors/base';
 import { selectUnitCoverage } from '../../store/selectors/coach';
-import { TopicList } from './TopicList';
 
 export function PracticeScreen(): ReactElement {
   const { t } = useTranslation();

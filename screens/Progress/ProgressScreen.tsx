@@ -1,6 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ReadinessTrend } from './ReadinessTrend';
+import { RecentMocks } from './RecentMocks';
+import { StreakCalendar } from './StreakCalendar';
+import { UnitAccuracyRow } from './UnitAccuracyRow';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Panes } from '../../components/layout/Panes';
@@ -17,10 +21,6 @@ import { useSectionSelection } from '../../hooks/useSectionSelection';
 import { useAppSelector } from '../../store/hooks';
 import { selectCurrentStreak, selectProfile } from '../../store/selectors/activity';
 import { selectUnitCoverage } from '../../store/selectors/coach';
-import { ReadinessTrend } from './ReadinessTrend';
-import { RecentMocks } from './RecentMocks';
-import { StreakCalendar } from './StreakCalendar';
-import { UnitAccuracyRow } from './UnitAccuracyRow';
 
 export function ProgressScreen(): ReactElement {
   const { t } = useTranslation();

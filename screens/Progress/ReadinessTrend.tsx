@@ -2,6 +2,7 @@ import GaugeIcon from 'lucide-react-native/icons/gauge';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ReadinessChart } from './ReadinessChart';
 import { Card } from '../../components/Card';
 import { PillButton } from '../../components/PillButton';
 import { StateMessage } from '../../components/StateMessage';
@@ -17,7 +18,6 @@ import { useStudyNavigation } from '../../hooks/useStudyNavigation';
 import { useAppSelector } from '../../store/hooks';
 import { selectReadinessSeries } from '../../store/selectors/activity';
 import { STATUS_ACCENTS } from '../Readiness/statusAccents';
-import { ReadinessChart } from './ReadinessChart';
 
 const CARD_INSET = 2 * (spacing.lg + 1);
 

@@ -3,12 +3,12 @@ import CircleXIcon from 'lucide-react-native/icons/circle-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CitationLink } from './CitationLink';
+import { LessonLink } from './LessonLink';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { Row, Stack } from '../../components/Stack';
 import type { Question } from '../../domain/types/content';
-import { CitationLink } from './CitationLink';
-import { LessonLink } from './LessonLink';
 
 export type Verdict = 'correct' | 'incorrect' | 'unanswered';
 

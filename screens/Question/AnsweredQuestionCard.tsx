@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
+import { AnswerFeedback } from './AnswerFeedback';
+import { BookmarkButton } from './BookmarkButton';
+import type { AnsweredQuestion } from './QuestionStep';
 import { Card } from '../../components/Card';
 import { OptionList } from '../../components/question/OptionList';
 import { QuestionStem } from '../../components/question/QuestionStem';
 import { useUnitTitle } from '../../hooks/useUnitTitle';
-import { AnswerFeedback } from './AnswerFeedback';
-import { BookmarkButton } from './BookmarkButton';
-import type { AnsweredQuestion } from './QuestionStep';
 
 type Props = { answer: AnsweredQuestion; tag?: string };
 

@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AnsweredQuestionCard } from './AnsweredQuestionCard';
+import type { AnsweredQuestion } from './QuestionStep';
 import { AppText } from '../../components/AppText';
 import { ListBody } from '../../components/layout/ListBody';
 import { Stack } from '../../components/Stack';
-import { AnsweredQuestionCard } from './AnsweredQuestionCard';
-import type { AnsweredQuestion } from './QuestionStep';
 
 type Props = { answers: readonly AnsweredQuestion[]; summary: ReactNode };
 

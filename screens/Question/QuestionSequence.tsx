@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Question } from '../../domain/types/content';
 import { type AnsweredQuestion, type FeedbackMode, QuestionStep } from './QuestionStep';
+import type { Question } from '../../domain/types/content';
 
 type Props = {
   questions: readonly Question[];

@@ -1,6 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AnswerFeedback, getVerdict, type Verdict } from './AnswerFeedback';
+import { BookmarkButton } from './BookmarkButton';
 import { Card } from '../../components/Card';
 import { ActionBar } from '../../components/layout/ActionBar';
 import { Screen } from '../../components/layout/Screen';
@@ -19,8 +21,6 @@ import { useServices } from '../../hooks/useServices';
 import { useUnitTitle } from '../../hooks/useUnitTitle';
 import { useAppDispatch } from '../../store/hooks';
 import { recordAnswer } from '../../store/thunks/answers';
-import { AnswerFeedback, getVerdict, type Verdict } from './AnswerFeedback';
-import { BookmarkButton } from './BookmarkButton';
 
 const MODE_AREAS = {
   practice: 'practice',

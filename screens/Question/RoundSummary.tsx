@@ -1,6 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { countCorrect } from './countCorrect';
+import { MissedQuestionList } from './MissedQuestionList';
+import type { AnsweredQuestion } from './QuestionStep';
 import { ActionBar } from '../../components/layout/ActionBar';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
@@ -10,9 +13,6 @@ import { StatRow } from '../../components/StatRow';
 import { AREAS } from '../../consts/areas';
 import { XP_PER_CORRECT_ANSWER } from '../../domain/xp';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { countCorrect } from './countCorrect';
-import { MissedQuestionList } from './MissedQuestionList';
-import type { AnsweredQuestion } from './QuestionStep';
 
 type Props = {
   area: 'practice' | 'review';

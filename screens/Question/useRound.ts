@@ -1,9 +1,9 @@
 import { useState } from 'react';
 
+import type { AnsweredQuestion } from './QuestionStep';
 import type { Question } from '../../domain/types/content';
 import { useAppDispatch } from '../../store/hooks';
 import type { AppThunk } from '../../store/types';
-import type { AnsweredQuestion } from './QuestionStep';
 
 type Round = {
   questions: Question[];

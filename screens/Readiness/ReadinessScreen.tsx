@@ -2,6 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { EstimateRange } from './EstimateRange';
+import { ScoreBreakdown } from './ScoreBreakdown';
+import { STATUS_ACCENTS } from './statusAccents';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Gauge } from '../../components/Gauge';
@@ -28,9 +31,6 @@ import { ActionCard } from '../Home/ActionCard';
 import { BookingCard } from '../Home/BookingCard';
 import { usePlanItemDescription } from '../Home/usePlanItemDescription';
 import { UnitAccuracyRow } from '../Progress/UnitAccuracyRow';
-import { EstimateRange } from './EstimateRange';
-import { ScoreBreakdown } from './ScoreBreakdown';
-import { STATUS_ACCENTS } from './statusAccents';
 
 const WEAK_UNIT_COUNT = 3;
 

@@ -5,6 +5,9 @@ import UploadIcon from 'lucide-react-native/icons/upload';
 import { type ComponentProps, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ResetDialog } from './ResetDialog';
+import { RestoreDialog } from './RestoreDialog';
+import { useRecordsOperation } from './useRecordsOperation';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { RowGroup } from '../../components/RowGroup';
@@ -13,9 +16,6 @@ import { MAX_BACKUP_MEGABYTES } from '../../database/backup';
 import { useAppDispatch } from '../../store/hooks';
 import { exportBackup, pickBackup, type PickedBackup } from '../../store/thunks/records';
 import type { AppThunk } from '../../store/types';
-import { ResetDialog } from './ResetDialog';
-import { RestoreDialog } from './RestoreDialog';
-import { useRecordsOperation } from './useRecordsOperation';
 
 type Outcome = PickedBackup | { damagedCount: number } | { isRestored: true };
 

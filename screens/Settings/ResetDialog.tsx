@@ -1,12 +1,12 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useRecordsOperation } from './useRecordsOperation';
 import { Notice } from '../../components/Notice';
 import { ConfirmDialog } from '../../components/overlays/ConfirmDialog';
 import { TextField } from '../../components/TextField';
 import { useAppDispatch } from '../../store/hooks';
 import { resetProgress } from '../../store/thunks/records';
-import { useRecordsOperation } from './useRecordsOperation';
 
 /** The same in every language. */
 const CONFIRMATION_WORD = 'RESET';

@@ -1,6 +1,7 @@
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useRecordsOperation } from './useRecordsOperation';
 import { Notice } from '../../components/Notice';
 import { ConfirmDialog } from '../../components/overlays/ConfirmDialog';
 import { StatRow } from '../../components/StatRow';
@@ -8,7 +9,6 @@ import type { Backup } from '../../database/backup';
 import { summarizeEvents } from '../../domain/summarizeEvents';
 import { useAppDispatch } from '../../store/hooks';
 import { restoreBackup } from '../../store/thunks/records';
-import { useRecordsOperation } from './useRecordsOperation';
 
 type Props = { backup: Backup; onRestored: () => void; onCancel: () => void };
 

@@ -3,6 +3,10 @@ import { useTheme } from '@rneui/themed';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { type ReactElement, useEffect } from 'react';
 
+import { ErrorBoundary } from './ErrorBoundary';
+import { MilestoneToast } from './MilestoneToast';
+import { PresentationProvider } from './PresentationProvider';
+import { StorageNoticeFrame } from './StorageNoticeFrame';
 import { useClockSync } from '../../hooks/useClockSync';
 import { useEntitlementSync } from '../../hooks/useEntitlementSync';
 import { useReminderSync } from '../../hooks/useReminderSync';
@@ -11,10 +15,6 @@ import { StackNavigator } from '../../navigation/StackNavigator';
 import { useAppSelector } from '../../store/hooks';
 import { selectAppearance, selectLocale } from '../../store/selectors/base';
 import { navigationThemes } from '../../theme';
-import { ErrorBoundary } from './ErrorBoundary';
-import { MilestoneToast } from './MilestoneToast';
-import { PresentationProvider } from './PresentationProvider';
-import { StorageNoticeFrame } from './StorageNoticeFrame';
 
 /** A component of its own, so that the state these hooks select does not render the navigators. */
 function DeviceSync(): null {

@@ -1,7 +1,7 @@
 import { Component, type ReactNode } from 'react';
 
-import type { Services } from '../../services/Services';
 import { StatusScreen } from './StatusScreen';
+import type { Services } from '../../services/Services';
 
 type Props = { logError: Services['logError']; children: ReactNode };
 type State = { hasCrashed: boolean };

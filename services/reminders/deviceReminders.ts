@@ -1,8 +1,8 @@
 import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
 
-import { parseTimeOfDay } from '../../domain/timeOfDay';
 import type { Reminder, ReminderPermission, ReminderService } from './ReminderService';
+import { parseTimeOfDay } from '../../domain/timeOfDay';
 
 /** Scheduling under an identifier that is in use replaces that notification. */
 const REMINDER_ID = 'daily-reminder';

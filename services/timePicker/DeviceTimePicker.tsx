@@ -3,9 +3,9 @@ import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 
+import type { TimePickerProps } from './TimePickerProps';
 import { ConfirmDialog } from '../../components/overlays/ConfirmDialog';
 import { formatTimeOfDay, parseTimeOfDay } from '../../domain/timeOfDay';
-import type { TimePickerProps } from './TimePickerProps';
 
 /** Android's picker is a system dialog, opened imperatively. */
 function AndroidTimePicker({ initialTime, onConfirm, onCancel }: TimePickerProps): null {

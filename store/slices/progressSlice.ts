@@ -1,9 +1,9 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+import { recordsReplaced } from './recordsReplaced';
 import { applyEvent } from '../../domain/progress/applyEvent';
 import { createProgress } from '../../domain/progress/createProgress';
 import type { ProgressEvent } from '../../domain/types/events';
-import { recordsReplaced } from './recordsReplaced';
 
 export const progressSlice = createSlice({
   name: 'progress',

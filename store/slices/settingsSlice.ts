@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { DEFAULT_SETTINGS, type Settings } from '../../domain/types/settings';
 import { recordsReplaced } from './recordsReplaced';
+import { DEFAULT_SETTINGS, type Settings } from '../../domain/types/settings';
 
 export const settingsSlice = createSlice({
   name: 'settings',

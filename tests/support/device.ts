@@ -1,0 +1,21 @@
+import { act } from '@testing-library/react-native';
+import { AppState, type AppStateStatus, Dimensions } from 'react-native';
+
+const appStateListeners = new Set<(state: AppStateStatus) => void>();
+
+jest.mocked(AppState.addEventListener).mockImplementation((_, listener) => {
+  appStateListeners.add(listener);
+  return { remove: () => appStateListeners.delete(listener) };
+});
+
+export async function setAppState(state: AppStateStatus) {
+  await act(() => appStateListeners.forEach(listener => listener(state)));
+}
+
+export async function advanceTime(durationMs: number) {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+export async function resizeWindow(width: number, height: number, fontScale = 1) {
+  await act(() => Dimensions.set({ window: { width, height, scale: 2, fontScale } }));
+}

@@ -1,0 +1,32 @@
+import { render, screen } from '@testing-library/react-native';
+
+import { createTestServices, TEST_START_TIME, type TestSetup } from './createTestServices';
+import { advanceTime, resizeWindow } from './device';
+import { fixturePack } from './fixturePack';
+import { App } from '../../App';
+import type { ContentPack } from '../../content/ContentPack';
+import type { Services } from '../../services/Services';
+
+/** Mounts App on the storage that `services` already holds. */
+export async function renderApp(services: Services, contentPack: ContentPack = fixturePack) {
+  await render(<App services={services} contentPack={contentPack} />);
+  await advanceTime(0);
+}
+
+/** Starts the real App on fake timers at TEST_START_TIME, and returns its services. */
+export async function launchApp({
+  contentPack,
+  ...setup
+}: TestSetup & { contentPack?: ContentPack } = {}) {
+  jest.useFakeTimers({ now: TEST_START_TIME });
+  await resizeWindow(390, 844);
+  const services = await createTestServices(setup);
+  await renderApp(services, contentPack);
+  return services;
+}
+
+/** Force-quits the app and starts a second App on the same storage. */
+export async function relaunchApp(services: Services, contentPack?: ContentPack) {
+  await screen.unmount();
+  await renderApp(services, contentPack);
+}
