@@ -1,12 +1,12 @@
 import { countDaysBetween, type LocalDate } from './localDate';
 import type { DayLog, Profile } from './types/progress';
 
-/** Returns the length of the run of consecutive logged days that ends on `endDate`. */
-function countConsecutiveDays(dayLogs: readonly DayLog[], endDate: LocalDate): number {
-  return dayLogs
-    .filter(({ date }) => date <= endDate)
-    .reverse()
-    .filter(({ date }, daysBack) => countDaysBetween(date, endDate) === daysBack).length;
+/** Returns the run of consecutive days in date-sorted `dayLogs` that contains `date`. */
+function findConsecutiveDays(dayLogs: readonly DayLog[], date: LocalDate): DayLog[] {
+  const dateIndex = dayLogs.findLastIndex(dayLog => dayLog.date === date);
+  return dayLogs.filter(
+    (dayLog, index) => countDaysBetween(date, dayLog.date) === index - dateIndex,
+  );
 }
 
 function withStreak(profile: Profile, streak: number, lastActiveDate: LocalDate): Profile {
@@ -22,14 +22,13 @@ export function updateStreak(
   const { lastActiveDate, streak } = profile;
   if (lastActiveDate === null) return withStreak(profile, 1, date);
   if (date === lastActiveDate) return profile;
-  if (date < lastActiveDate) {
-    // The clock moved back. Counting logged days lets the streak grow again after a date that was
-    // set far ahead is corrected, and it cannot count a day twice.
-    const loggedStreak = countConsecutiveDays(dayLogs, date);
-    return withStreak(profile, Math.max(streak, loggedStreak), lastActiveDate);
-  }
-  const isNextDay = countDaysBetween(lastActiveDate, date) === 1;
-  return withStreak(profile, isNextDay ? streak + 1 : 1, date);
+  if (countDaysBetween(lastActiveDate, date) === 1) return withStreak(profile, streak + 1, date);
+
+  // After a missed day or a clock change, the logged days decide, so no day counts twice. An earlier
+  // `date` replaces the streak only with a longer one, as when a date set ahead is corrected.
+  const consecutiveDays = findConsecutiveDays(dayLogs, date);
+  if (date < lastActiveDate && consecutiveDays.length <= streak) return profile;
+  return withStreak(profile, consecutiveDays.length, consecutiveDays.at(-1)?.date ?? date);
 }
 
 /** Returns the streak to display: 0 once a whole day before `today` has been missed. */
