@@ -43,8 +43,10 @@ function getOpenLessons(section: SectionStanding, access: AccessContext): Lesson
 }
 
 function planLesson({ sections, schedule, access }: StudyPlanInput): PlanItem | null {
-  const [lesson] = sections.flatMap(section => getOpenLessons(section, access));
-  const lessonsLeftToday = 'lessonsLeftToday' in schedule ? schedule.lessonsLeftToday : 1;
+  const openLessons = sections.flatMap(section => getOpenLessons(section, access));
+  const [lesson] = openLessons;
+  const lessonsLeftToday =
+    'lessonsLeftToday' in schedule ? Math.min(schedule.lessonsLeftToday, openLessons.length) : 1;
   if (!lesson || lessonsLeftToday === 0 || schedule.status === 'examToday') return null;
   return { kind: 'lesson', lesson, lessonsLeftToday };
 }
@@ -80,7 +82,6 @@ function planPractice({ sections, access }: StudyPlanInput): PlanItem | null {
 }
 
 function isMockDue(section: SectionStanding, { schedule, access }: StudyPlanInput): boolean {
-  if (section.hasMockInProgress) return true;
   if (section.advice === 'book' || section.hasMockToday) return false;
   if (getAccess(access, { kind: 'mock', examId: section.sectionId }) === 'locked') return false;
 
@@ -94,7 +95,9 @@ function isMockDue(section: SectionStanding, { schedule, access }: StudyPlanInpu
 }
 
 function planMock(input: StudyPlanInput): PlanItem | null {
-  const section = input.sections.find(candidate => isMockDue(candidate, input));
+  const section =
+    input.sections.find(candidate => candidate.hasMockInProgress) ??
+    input.sections.find(candidate => isMockDue(candidate, input));
   if (!section || input.schedule.status === 'examToday') return null;
   return { kind: 'mock', sectionId: section.sectionId };
 }

@@ -5,9 +5,10 @@ const MINUTES_PER_LESSON = 4;
 const MINUTES_PER_QUESTION = 0.5;
 const MINUTES_PER_MOCK = 20;
 const MAX_MINUTES_PER_DAY = 120;
+const MAX_LESSONS_PER_DAY = MAX_MINUTES_PER_DAY / MINUTES_PER_LESSON;
 const MINUTES_ROUNDING_STEP = 5;
 
-/** Lessons end this many days before the exam, or a third of the days left if that is fewer. */
+/** The days before the exam that are reserved for mocks. */
 export const FINAL_MOCK_DAY_COUNT = 3;
 
 export type RemainingWork = {
@@ -26,6 +27,16 @@ export type StudySchedule =
       lessonsLeftToday: number;
     };
 
+/**
+ * Returns the rate that ends the lessons before the final mock days. Lessons over
+ * `MAX_LESSONS_PER_DAY` move into those days, and exceed the limit only when `daysLeft` requires it.
+ */
+function calculateLessonsPerDay(lessonCount: number, daysLeft: number): number {
+  const lessonDayCount = Math.max(1, daysLeft - FINAL_MOCK_DAY_COUNT);
+  const preferredRate = Math.min(lessonCount / lessonDayCount, MAX_LESSONS_PER_DAY);
+  return Math.ceil(Math.max(preferredRate, lessonCount / daysLeft));
+}
+
 /** Spreads what is left over the days that are left, so a missed day raises the later ones. */
 export function calculateStudySchedule(
   today: LocalDate,
@@ -36,18 +47,22 @@ export function calculateStudySchedule(
   const daysLeft = countDaysBetween(today, examDate);
   if (daysLeft <= 0) return { status: daysLeft === 0 ? 'examToday' : 'datePassed' };
 
-  const lessonDayCount = daysLeft - Math.min(FINAL_MOCK_DAY_COUNT, Math.floor(daysLeft / 3));
-  const lessonsPerDay = Math.ceil((work.lessonCount + work.lessonsCompletedToday) / lessonDayCount);
+  const lessonsPerDay = calculateLessonsPerDay(
+    work.lessonCount + work.lessonsCompletedToday,
+    daysLeft,
+  );
+  const lessonsLeftToday = Math.max(0, lessonsPerDay - work.lessonsCompletedToday);
   const totalMinutes =
     work.lessonCount * MINUTES_PER_LESSON +
     work.unseenQuestionCount * MINUTES_PER_QUESTION +
     work.mockCount * MINUTES_PER_MOCK;
-  const stepsPerDay = Math.max(1, Math.ceil(totalMinutes / daysLeft / MINUTES_ROUNDING_STEP));
+  const requiredMinutes = Math.max(totalMinutes / daysLeft, lessonsLeftToday * MINUTES_PER_LESSON);
+  const stepsPerDay = Math.max(1, Math.ceil(requiredMinutes / MINUTES_ROUNDING_STEP));
   const minutesPerDay = stepsPerDay * MINUTES_ROUNDING_STEP;
   return {
     status: minutesPerDay > MAX_MINUTES_PER_DAY ? 'tooClose' : 'onTrack',
     daysLeft,
     minutesPerDay,
-    lessonsLeftToday: Math.max(0, lessonsPerDay - work.lessonsCompletedToday),
+    lessonsLeftToday,
   };
 }
