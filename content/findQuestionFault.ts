@@ -1,6 +1,14 @@
 import { OPTION_COUNT, type Question, type Unit } from '../domain/types/content';
 
-const REQUIRED_TEXT_FIELDS = ['id', 'stem', 'explanation', 'citation'] as const;
+const REQUIRED_TEXT_FIELDS = [
+  'id',
+  'sectionId',
+  'topic',
+  'stem',
+  'explanation',
+  'citation',
+] as const;
+const BOOLEAN_FIELDS = ['freeTier', 'supportsTrueFalse'] as const;
 
 function isText(value: unknown): value is string {
   return typeof value === 'string' && value.trim() !== '';
@@ -27,18 +35,23 @@ export function findQuestionFault(
 
   const emptyField = REQUIRED_TEXT_FIELDS.find(field => !isText(question[field]));
   if (emptyField) return `${emptyField} is not a non-empty string`;
+  const nonBooleanField = BOOLEAN_FIELDS.find(field => typeof question[field] !== 'boolean');
+  if (nonBooleanField) return `${nonBooleanField} is not a boolean`;
+  if (question.relatedRule !== undefined && !isText(question.relatedRule)) {
+    return 'relatedRule is not a non-empty string';
+  }
   if (!isOptionList(question.options, isText)) {
     return `options is not ${OPTION_COUNT} non-empty strings`;
   }
   if (!isOptionIndex(question.correctIndex)) {
-    return `correctIndex ${String(question.correctIndex)} is not an index into options`;
+    return `correctIndex ${JSON.stringify(question.correctIndex)} is not an index into options`;
   }
   if (!isOptionList(question.optionRationales, entry => entry === null || isText(entry))) {
     return `optionRationales is not ${OPTION_COUNT} strings or nulls`;
   }
   const unit = unitsById.get(String(question.topic));
   if (!unit || unit.sectionId !== question.sectionId) {
-    return `topic ${String(question.topic)} is not a unit of section ${String(question.sectionId)}`;
+    return `topic ${String(question.topic)} is not a unit of sectionId ${String(question.sectionId)}`;
   }
   return null;
 }
