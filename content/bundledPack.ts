@@ -1,5 +1,6 @@
 import { bundledLessons } from './bundledLessons';
 import { bundledQuestions } from './bundledQuestions';
+import { bundledReference } from './bundledReference';
 import citations from './citations.json';
 import type { ContentPack } from './ContentPack';
 import figures from './figures.json';
@@ -15,4 +16,5 @@ export const bundledPack: ContentPack = {
   questions: bundledQuestions,
   citations,
   figures,
+  reference: bundledReference,
 };

@@ -13,6 +13,7 @@ export function createNodeServices(overrides: Partial<Services> = {}): Services 
     billing: createBillingFake(),
     reminders: createRemindersFake(),
     backupFiles: { shareFile: async () => {}, pickFile: async () => null },
+    speech: { speakText: async () => {}, stopSpeaking: async () => {} },
     TimePicker: () => null,
     clock: { getTimeMs: () => Date.now(), getMonotonicMs: () => performance.now() },
     random: createSeededRandom('services'),

@@ -16,6 +16,7 @@ const TAB_AREAS: Record<string, AreaName> = {
   Home: 'home',
   Learn: 'learn',
   Practice: 'practice',
+  Reference: 'reference',
   Progress: 'progress',
 } satisfies Record<keyof TabParams, AreaName>;
 
@@ -48,7 +49,11 @@ export function PillTabBar({ state, navigation, insets }: BottomTabBarProps): Re
               key={route.key}
               role="tab"
               aria-selected={isSelected}
-              onPress={() => navigation.navigate(route.name)}
+              onPress={() => {
+                // On this event the selected tab's own stack returns to its first screen.
+                navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+                if (!isSelected) navigation.navigate(route.name);
+              }}
               style={[styles.tab, isTwoPane && styles.wideTab, { backgroundColor }]}
             >
               <Icon icon={AREAS[area].icon} tone={tone} size={22} />

@@ -17,6 +17,8 @@ import { PaywallScreen } from '../screens/Paywall/PaywallScreen';
 import { PracticeRoundScreen } from '../screens/Practice/PracticeRoundScreen';
 import { ReadinessScreen } from '../screens/Readiness/ReadinessScreen';
 import { ReviewScreen } from '../screens/Review/ReviewScreen';
+import { SearchQuestionScreen } from '../screens/Search/SearchQuestionScreen';
+import { SearchScreen } from '../screens/Search/SearchScreen';
 import { SettingsScreen } from '../screens/Settings/SettingsScreen';
 import { WeakSpotsScreen } from '../screens/WeakSpots/WeakSpotsScreen';
 import { useAppSelector } from '../store/hooks';
@@ -54,6 +56,8 @@ export function StackNavigator(): ReactElement {
           <Stack.Screen name="MockResult" getComponent={() => MockResultScreen} />
           <Stack.Screen name="MockReview" getComponent={() => MockReviewScreen} />
           <Stack.Screen name="Readiness" getComponent={() => ReadinessScreen} />
+          <Stack.Screen name="Search" getComponent={() => SearchScreen} />
+          <Stack.Screen name="SearchQuestion" getComponent={() => SearchQuestionScreen} />
           <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
           <Stack.Screen name="Paywall" getComponent={() => PaywallScreen} />
           <Stack.Screen name="Legal" getComponent={() => LegalScreen} />

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { renderWithFocusedStore } from './FocusedStoreProvider';
 import { PillTabBar } from './PillTabBar';
+import { ReferenceNavigator } from './ReferenceNavigator';
 import type { TabParams } from './types';
 import { HomeScreen } from '../screens/Home/HomeScreen';
 import { LearnScreen } from '../screens/Learn/LearnScreen';
@@ -21,6 +22,7 @@ export function TabNavigator(): ReactElement {
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="Learn" getComponent={() => LearnScreen} />
       <Tab.Screen name="Practice" getComponent={() => PracticeScreen} />
+      <Tab.Screen name="Reference" getComponent={() => ReferenceNavigator} />
       <Tab.Screen name="Progress" getComponent={() => ProgressScreen} />
     </Tab.Navigator>
   );

@@ -11,7 +11,17 @@ export type TabParams = {
   Home: undefined;
   Learn: undefined;
   Practice: undefined;
+  Reference: undefined;
   Progress: undefined;
+};
+
+export type ReferencePageId =
+  'chart' | 'calculator' | 'keyNumbers' | 'ruleChanges' | 'refrigerants' | 'glossary' | 'examDay';
+
+export type ReferenceParams = {
+  /** `pageId` is the page selected for the right pane. */
+  ReferenceList: { pageId?: ReferencePageId } | undefined;
+  ReferencePage: { pageId: ReferencePageId };
 };
 
 export type LessonParams = {
@@ -33,6 +43,8 @@ export type StackParams = {
   MockResult: { attemptId: string; isJustSubmitted?: boolean };
   MockReview: { attemptId: string };
   Readiness: { sectionId: SectionId };
+  Search: undefined;
+  SearchQuestion: { questionId: string };
   Settings: undefined;
   /** `lesson` is the locked lesson that a purchase opens. */
   Paywall: { lesson: LessonParams } | undefined;
@@ -40,5 +52,10 @@ export type StackParams = {
 };
 
 export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;
+
+export type ReferenceScreenProps<Name extends keyof ReferenceParams> = NativeStackScreenProps<
+  ReferenceParams,
+  Name
+>;
 
 export type AppNavigation = NativeStackNavigationProp<StackParams>;

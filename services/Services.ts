@@ -6,6 +6,7 @@ import type { RandomSource } from '../domain/random';
 import type { BackupFileService } from './backupFiles/BackupFileService';
 import type { BillingService } from './billing/BillingService';
 import type { ReminderService } from './reminders/ReminderService';
+import type { SpeechService } from './speech/SpeechService';
 import type { TimePickerProps } from './timePicker/TimePickerProps';
 import type { Appearance, Locale } from '../domain/types/settings';
 
@@ -24,6 +25,7 @@ export type Services = {
   billing: BillingService;
   reminders: ReminderService;
   backupFiles: BackupFileService;
+  speech: SpeechService;
   TimePicker: ComponentType<TimePickerProps>;
   clock: Clock;
   random: RandomSource;

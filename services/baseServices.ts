@@ -5,6 +5,7 @@ import { getLocales } from 'expo-localization';
 import { Appearance, Linking } from 'react-native';
 
 import type { HapticKind, Services } from './Services';
+import { deviceSpeech } from './speech/deviceSpeech';
 import type { Locale } from '../domain/types/settings';
 
 const HAPTICS: Record<HapticKind, () => Promise<void>> = {
@@ -20,6 +21,7 @@ function logError(message: string, cause?: unknown): void {
 /** The device services that are one library call each. The larger ones have their own modules. */
 export const baseServices = {
   storage: AsyncStorage,
+  speech: deviceSpeech,
   clock: { getTimeMs: () => Date.now(), getMonotonicMs: () => performance.now() },
   random: Math.random,
   digestText: text => digestStringAsync(CryptoDigestAlgorithm.SHA256, text),

@@ -10,6 +10,7 @@ import { practice } from './practice';
 import { progress } from './progress';
 import { question } from './question';
 import { records } from './records';
+import { reference } from './reference';
 import { settings } from './settings';
 
 export const en = {
@@ -25,5 +26,6 @@ export const en = {
   progress,
   question,
   records,
+  reference,
   settings,
 };

@@ -11,6 +11,7 @@ import { practice } from './practice';
 import { progress } from './progress';
 import { question } from './question';
 import { records } from './records';
+import { reference } from './reference';
 import { settings } from './settings';
 
 export const es: typeof en = {
@@ -26,5 +27,6 @@ export const es: typeof en = {
   progress,
   question,
   records,
+  reference,
   settings,
 };

@@ -15,6 +15,7 @@ import { usePalette } from '../../hooks/usePalette';
 import { useSectionSelection } from '../../hooks/useSectionSelection';
 import { useAppSelector } from '../../store/hooks';
 import { selectVisibleUnits } from '../../store/selectors/base';
+import { SearchButton } from '../Search/SearchButton';
 
 export function LearnScreen(): ReactElement {
   const { t } = useTranslation();
@@ -29,7 +30,7 @@ export function LearnScreen(): ReactElement {
 
   return (
     <Screen>
-      <ScreenHeader title={t('common.area.learn')} accent="teal">
+      <ScreenHeader title={t('common.area.learn')} accent="teal" actions={<SearchButton />}>
         <SectionTabs {...sectionSelection} accent="teal" />
       </ScreenHeader>
       {isTwoPane ? (

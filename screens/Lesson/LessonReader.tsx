@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { CardPager } from './CardPager';
 import { LessonFigure } from './LessonFigure';
-import { LessonMarkdown } from './LessonMarkdown';
 import { LessonOutline } from './LessonOutline';
-import { AppText } from '../../components/AppText';
+import { LessonPage } from './LessonPage';
 import { Card } from '../../components/Card';
 import { ActionBar } from '../../components/layout/ActionBar';
 import { PaneRow } from '../../components/layout/Panes';
@@ -39,17 +38,8 @@ export function LessonReader({ lesson, onStartQuiz }: Props): ReactElement {
 
   const figureId = cards[cardIndex]?.figureId;
   const number = cardIndex + 1;
-  const pages = cards.map((card, index) => (
-    <ScrollBody key={index} pane={isTwoPane ? 'right' : undefined} isHidden={index !== cardIndex}>
-      <Card>
-        <AppText role="heading" variant="number">
-          {card.heading}
-        </AppText>
-        <LessonMarkdown text={card.leadingText} />
-        {card.figureId !== undefined && !isTwoPane && <LessonFigure figureId={card.figureId} />}
-        <LessonMarkdown text={card.trailingText} />
-      </Card>
-    </ScrollBody>
+  const pages = lesson.cards.map((markdown, index) => (
+    <LessonPage key={index} markdown={markdown} isCurrent={index === cardIndex} />
   ));
 
   return (

@@ -4,11 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/Notice';
 import { OptionList } from '../../components/question/OptionList';
 import { QuestionStem } from '../../components/question/QuestionStem';
+import { buildQuestionUtterance } from '../../domain/reference/utterances';
 import type { MockAttempt } from '../../domain/types/mock';
 import { useServices } from '../../hooks/useServices';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectCatalog } from '../../store/selectors/base';
 import { answerMockQuestion } from '../../store/thunks/mocks';
+import { ReadAloudButton } from '../ReadAloud/ReadAloudButton';
 
 /** The current question of `attempt`. Nothing here depends on which option is correct. */
 export function MockQuestion({ attempt }: { attempt: MockAttempt }): ReactElement {
@@ -16,6 +18,7 @@ export function MockQuestion({ attempt }: { attempt: MockAttempt }): ReactElemen
   const dispatch = useAppDispatch();
   const { playHaptic } = useServices();
   const { id, currentIndex } = attempt;
+  const optionOrder = attempt.optionOrders[currentIndex] ?? [];
   const question = useAppSelector(selectCatalog).questionsById.get(
     attempt.questionIds[currentIndex] ?? '',
   );
@@ -36,10 +39,13 @@ export function MockQuestion({ attempt }: { attempt: MockAttempt }): ReactElemen
         stem={question.stem}
         tag={t(`common.exam.${question.sectionId}`)}
         accent="purple"
+        trailing={
+          <ReadAloudButton getUtterance={() => buildQuestionUtterance(question, optionOrder)} />
+        }
       />
       <OptionList
         options={question.options}
-        optionOrder={attempt.optionOrders[currentIndex] ?? []}
+        optionOrder={optionOrder}
         chosenIndex={attempt.answers[currentIndex] ?? null}
         onChoose={chooseOption}
       />

@@ -25,6 +25,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useLayout } from '../../hooks/useLayout';
 import { useAppDispatch } from '../../store/hooks';
 import { openMockQuestion, toggleMockFlag } from '../../store/thunks/mocks';
+import { ExamToolsButton } from '../ExamTools/ExamToolsButton';
 
 type Props = { attempt: MockAttempt; onSubmit: () => void };
 
@@ -92,7 +93,12 @@ export function MockSession({ attempt, onSubmit }: Props): ReactElement {
         title={t(`mock.title.${getMockExamId(attempt)}`)}
         accent="purple"
         onClose={navigation.goBack}
-        actions={flagButton}
+        actions={
+          <>
+            <ExamToolsButton />
+            {flagButton}
+          </>
+        }
       >
         <StepBar fraction={1 - unansweredCount / total} text={position} accent="purple" />
       </ScreenHeader>

@@ -9,6 +9,7 @@ import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { Row, Stack } from '../../components/Stack';
 import type { Question } from '../../domain/types/content';
+import { TermLinks } from '../Glossary/TermLinks';
 
 export type Verdict = 'correct' | 'incorrect' | 'unanswered';
 
@@ -58,6 +59,7 @@ export function AnswerFeedback({
           <CitationLink isRelated citation={question.relatedRule} />
         )}
         {hasLessonLink && <LessonLink lessonId={question.lessonId} />}
+        <TermLinks text={`${question.explanation} ${question.stem}`} />
       </Row>
     </Stack>
   );

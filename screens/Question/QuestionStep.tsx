@@ -14,6 +14,7 @@ import { QuestionStem } from '../../components/question/QuestionStem';
 import { StepBar } from '../../components/StepBar';
 import { AREAS } from '../../consts/areas';
 import { drawOptionOrder } from '../../domain/random';
+import { buildQuestionUtterance } from '../../domain/reference/utterances';
 import type { Question } from '../../domain/types/content';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -21,6 +22,8 @@ import { useServices } from '../../hooks/useServices';
 import { useUnitTitle } from '../../hooks/useUnitTitle';
 import { useAppDispatch } from '../../store/hooks';
 import { recordAnswer } from '../../store/thunks/answers';
+import { ExamToolsButton } from '../ExamTools/ExamToolsButton';
+import { ReadAloudButton } from '../ReadAloud/ReadAloudButton';
 
 const MODE_AREAS = {
   practice: 'practice',
@@ -83,12 +86,26 @@ export function QuestionStep({ question, mode, title, progress, onNext }: Props)
         title={title}
         accent={accent}
         onClose={navigation.goBack}
-        actions={<BookmarkButton questionId={question.id} />}
+        actions={
+          <>
+            <ExamToolsButton />
+            <BookmarkButton questionId={question.id} />
+          </>
+        }
       >
         <StepBar {...progress} accent={accent} />
       </ScreenHeader>
       <QuestionLayout
-        stem={<QuestionStem stem={question.stem} tag={tag} accent={accent} />}
+        stem={
+          <QuestionStem
+            stem={question.stem}
+            tag={tag}
+            accent={accent}
+            trailing={
+              <ReadAloudButton getUtterance={() => buildQuestionUtterance(question, optionOrder)} />
+            }
+          />
+        }
         options={
           <OptionList
             options={options}

@@ -1,3 +1,4 @@
+import { fixtureReference } from './fixtureReference';
 import type { ContentPack } from '../../content/ContentPack';
 import { FREE_QUESTION_COUNT } from '../../domain/access';
 import { type Question, SECTION_IDS, type SectionId } from '../../domain/types/content';
@@ -77,4 +78,5 @@ export const fixturePack = {
     },
   },
   figures: [],
+  reference: fixtureReference,
 } satisfies ContentPack;

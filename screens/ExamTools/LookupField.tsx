@@ -1,0 +1,56 @@
+import DiffIcon from 'lucide-react-native/icons/diff';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { formatReading } from './chartFormatting';
+import type { ChartInput } from './toolState';
+import { ChoicePills } from '../../components/ChoicePills';
+import { RoundButton } from '../../components/RoundButton';
+import { TextField } from '../../components/TextField';
+import { toggleSign } from '../../domain/reference/readingInput';
+import { READING_UNITS } from '../../domain/reference/readings';
+import type { Lookup } from '../../domain/reference/saturation';
+
+type Props = { input: ChartInput; lookup: Lookup; onChange: (input: ChartInput) => void };
+
+export function LookupField({ input, lookup, onChange }: Props): ReactElement {
+  const { t } = useTranslation();
+
+  function getErrorMessage(): string | undefined {
+    if (lookup.status === 'found' || lookup.status === 'incomplete') return undefined;
+    if (lookup.status !== 'outOfRange') return t(`reference.chart.error.${lookup.status}`);
+    return t('reference.chart.error.outOfRange', {
+      refrigerant: input.refrigerantId,
+      minimum: formatReading(t, lookup.minimum),
+      maximum: formatReading(t, lookup.maximum),
+    });
+  }
+
+  // The iOS decimal pad has no minus key.
+  const signButton = (
+    <RoundButton
+      icon={DiffIcon}
+      label={t('reference.calculator.key.toggleSign')}
+      onPress={() => onChange({ ...input, text: toggleSign(input.text) })}
+    />
+  );
+  return (
+    <>
+      <ChoicePills
+        label={t('reference.chart.inputUnit')}
+        choices={READING_UNITS.map(value => ({ value, label: t(`reference.chart.unit.${value}`) }))}
+        value={input.unit}
+        onChange={unit => onChange({ ...input, unit })}
+      />
+      <TextField
+        label={t(`reference.chart.field.${input.unit}`)}
+        value={input.text}
+        onChangeText={text => onChange({ ...input, text })}
+        inputMode="decimal"
+        returnKeyType="done"
+        errorMessage={getErrorMessage()}
+        rightIcon={signButton}
+      />
+    </>
+  );
+}

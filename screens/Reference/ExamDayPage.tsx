@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { PageProps } from './pageState';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { ScrollBody } from '../../components/layout/ScrollBody';
+import { LinkButton } from '../../components/LinkButton';
+import { Row } from '../../components/Stack';
+import { radii, spacing } from '../../consts/layout';
+import { usePalette } from '../../hooks/usePalette';
+import { useAppSelector } from '../../store/hooks';
+import { selectCatalog, selectLocale } from '../../store/selectors/base';
+import { CitationLink } from '../Question/CitationLink';
+
+export function ExamDayPage({ pane }: PageProps): ReactElement {
+  const { primary } = usePalette();
+  const locale = useAppSelector(selectLocale);
+  const topics = useAppSelector(selectCatalog).reference.loadExamDayTopics();
+  return (
+    <ScrollBody pane={pane}>
+      {topics.map(({ id, title, points, citation, link }) => (
+        <Card key={id}>
+          <AppText role="heading" variant="stem">
+            {title[locale]}
+          </AppText>
+          {points.map(point => (
+            <Row key={point.en} gap="md">
+              <View style={[styles.bullet, { backgroundColor: primary }]} />
+              <AppText>{point[locale]}</AppText>
+            </Row>
+          ))}
+          {citation !== undefined && (
+            <Row>
+              <CitationLink citation={citation} />
+            </Row>
+          )}
+          {link && <LinkButton title={link.label[locale]} url={link.url} />}
+        </Card>
+      ))}
+    </ScrollBody>
+  );
+}
+
+const styles = StyleSheet.create({
+  bullet: {
+    alignSelf: 'flex-start',
+    borderRadius: radii.pill,
+    height: 6,
+    marginTop: spacing.sm,
+    width: 6,
+  },
+});

@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { isPageLocked, PAGES } from './pages';
+import { Icon } from '../../components/Icon';
+import { ListRow } from '../../components/ListRow';
+import { RowGroup } from '../../components/RowGroup';
+import { TitledSection } from '../../components/TitledSection';
+import { LOCKED_STYLE } from '../../consts/areas';
+import { radii, spacing } from '../../consts/layout';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { usePalette } from '../../hooks/usePalette';
+import type { ReferencePageId } from '../../navigation/types';
+import { useAppSelector } from '../../store/hooks';
+import { selectAccessContext } from '../../store/selectors/access';
+
+const GROUPS = [
+  { name: 'tools', pageIds: ['chart', 'calculator'] },
+  { name: 'facts', pageIds: ['keyNumbers', 'ruleChanges', 'refrigerants'] },
+  { name: 'guides', pageIds: ['glossary', 'examDay'] },
+] as const;
+
+type Props = { selectedId?: ReferencePageId; onSelect: (pageId: ReferencePageId) => void };
+
+export function PageList({ selectedId, onSelect }: Props): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { tint } = usePalette().accents.blue;
+  const access = useAppSelector(selectAccessContext);
+
+  function renderRow(pageId: ReferencePageId): ReactElement {
+    const { icon, accent } = PAGES[pageId];
+    const title = t(`reference.page.${pageId}.title`);
+    const isLocked = isPageLocked(pageId, access);
+    const isSelected = pageId === selectedId;
+    return (
+      <View key={pageId} style={[styles.row, isSelected && { backgroundColor: tint }]}>
+        <ListRow
+          title={title}
+          subtitle={t(`reference.page.${pageId}.summary`)}
+          aria-label={isLocked ? t('reference.lockedLabel', { title }) : title}
+          tone={isSelected ? 'blue' : 'default'}
+          leading={{ icon, accent }}
+          trailing={
+            isLocked ? <Icon icon={LOCKED_STYLE.icon} tone="secondary" size={18} /> : undefined
+          }
+          onPress={() => (isLocked ? navigation.navigate('Paywall') : onSelect(pageId))}
+        />
+      </View>
+    );
+  }
+
+  return (
+    <>
+      {GROUPS.map(({ name, pageIds }) => (
+        <TitledSection key={name} title={t(`reference.group.${name}`)}>
+          <RowGroup>{pageIds.map(renderRow)}</RowGroup>
+        </TitledSection>
+      ))}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { borderRadius: radii.dialog, marginHorizontal: -spacing.md, paddingHorizontal: spacing.md },
+});

@@ -1,0 +1,89 @@
+import { useRecyclingState } from '@shopify/flash-list';
+import ChevronDownIcon from 'lucide-react-native/icons/chevron-down';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { Row, Stack } from '../../components/Stack';
+import { type Stat, StatRow } from '../../components/StatRow';
+import { PillLink, StatusPill } from '../../components/StatusPill';
+import type { AccentName } from '../../consts/palette';
+import type { Refrigerant } from '../../domain/reference/types';
+import { useAppSelector } from '../../store/hooks';
+import { selectLocale } from '../../store/selectors/base';
+import { CitationLink } from '../Question/CitationLink';
+
+const FAMILY_ACCENTS: Record<Refrigerant['family'], AccentName> = {
+  cfc: 'rose',
+  hcfc: 'orange',
+  hfc: 'blue',
+  hfo: 'green',
+  hcfo: 'green',
+  hfcHfoBlend: 'teal',
+  hydrocarbon: 'yellow',
+  inorganic: 'purple',
+};
+
+type PropertyName = 'safetyClass' | 'odp' | 'gwp' | 'pressureClass' | 'oil' | 'status';
+
+export function RefrigerantCard({ refrigerant }: { refrigerant: Refrigerant }): ReactElement {
+  const { id, commonName, family, safetyClass, odp, gwp, pressureClass, oil, status } = refrigerant;
+  const { t } = useTranslation();
+  const locale = useAppSelector(selectLocale);
+  const [areSourcesShown, setAreSourcesShown] = useRecyclingState(false, [id]);
+
+  function describeProperty(name: PropertyName, value: string | undefined): Stat[] {
+    return value === undefined ? [] : [{ label: t(`reference.refrigerants.${name}`), value }];
+  }
+
+  const stats = [
+    ...describeProperty('safetyClass', safetyClass),
+    ...describeProperty('odp', odp?.toString()),
+    ...describeProperty('gwp', gwp?.toLocaleString('en-US')),
+  ];
+  const details = [
+    ...describeProperty(
+      'pressureClass',
+      pressureClass && t(`reference.refrigerants.pressure.${pressureClass}`),
+    ),
+    ...describeProperty('oil', oil?.[locale]),
+    ...describeProperty('status', status?.[locale]),
+  ];
+
+  return (
+    <Card>
+      <Row spread wrap>
+        <AppText role="heading" variant="number">
+          {commonName ? t('common.pair', { first: id, second: commonName[locale] }) : id}
+        </AppText>
+        <StatusPill
+          text={t(`reference.refrigerants.family.${family}`)}
+          accent={FAMILY_ACCENTS[family]}
+        />
+      </Row>
+      {stats.length > 0 && <StatRow stats={stats} />}
+      <Stack gap="xs">
+        {details.map(({ label, value }) => (
+          <AppText key={label}>
+            <AppText variant="bodyStrong">{t('reference.refrigerants.label', { label })}</AppText>
+            {value}
+          </AppText>
+        ))}
+      </Stack>
+      <Row wrap>
+        {areSourcesShown ? (
+          refrigerant.citations.map(citation => <CitationLink key={citation} citation={citation} />)
+        ) : (
+          <PillLink
+            icon={ChevronDownIcon}
+            accent="blue"
+            text={t('reference.refrigerants.sources')}
+            label={t('reference.refrigerants.sourcesLabel', { refrigerant: id })}
+            onPress={() => setAreSourcesShown(true)}
+          />
+        )}
+      </Row>
+    </Card>
+  );
+}

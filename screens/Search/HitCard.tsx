@@ -1,0 +1,87 @@
+import ChevronRightIcon from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { HitDetail } from './HitDetail';
+import type { SearchHit } from './searchIndex';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { Icon } from '../../components/Icon';
+import { IconDisc } from '../../components/IconDisc';
+import { Row } from '../../components/Stack';
+import { AREAS, type AreaStyle, LOCKED_STYLE } from '../../consts/areas';
+import { spacing } from '../../consts/layout';
+import type { SearchItem } from '../../domain/reference/searchDocuments';
+import { useUnitTitle } from '../../hooks/useUnitTitle';
+import { useAppSelector } from '../../store/hooks';
+import { selectLocale } from '../../store/selectors/base';
+import { PAGES } from '../Reference/pages';
+
+const KIND_STYLES: Record<SearchItem['kind'], AreaStyle> = {
+  term: PAGES.glossary,
+  lesson: AREAS.learn,
+  keyNumber: PAGES.keyNumbers,
+  ruleChange: PAGES.ruleChanges,
+  question: AREAS.practice,
+};
+
+function useItemHeading(item: SearchItem): { title: string; topic?: string } {
+  const { t } = useTranslation();
+  const locale = useAppSelector(selectLocale);
+  const getUnitTitle = useUnitTitle();
+  switch (item.kind) {
+    case 'term':
+      return { title: t('common.pair', { first: item.term.term.en, second: item.term.term.es }) };
+    case 'lesson':
+      return { title: item.lesson.title, topic: getUnitTitle(item.lesson.unitId) };
+    case 'keyNumber': {
+      const { label, sectionId, group } = item.keyNumber;
+      const topic = t('common.pair', {
+        first: t(`common.exam.${sectionId}`),
+        second: group[locale],
+      });
+      return { title: label[locale], topic };
+    }
+    case 'ruleChange':
+      return { title: item.ruleChange.topic[locale] };
+    case 'question':
+      return { title: item.question.stem, topic: getUnitTitle(item.question.topic) };
+  }
+}
+
+type Props = { hit: SearchHit; onPress?: () => void };
+
+export function HitCard({ hit, onPress }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { title, topic } = useItemHeading(hit.item);
+  const { icon, accent } = KIND_STYLES[hit.item.kind];
+  const kind = t(`reference.search.kind.${hit.item.kind}`);
+  const label = t('reference.search.resultLabel', { kind, title });
+  const trailingIcon = hit.isLocked ? LOCKED_STYLE.icon : ChevronRightIcon;
+
+  return (
+    <Card
+      label={hit.isLocked ? t('reference.lockedLabel', { title: label }) : label}
+      onPress={onPress}
+      style={styles.card}
+    >
+      <Row gap="md">
+        <IconDisc icon={icon} accent={accent} size={38} />
+        <View style={styles.heading}>
+          <AppText variant="smallStrong" tone={accent}>
+            {topic === undefined ? kind : t('common.pair', { first: kind, second: topic })}
+          </AppText>
+          <AppText>{title}</AppText>
+        </View>
+        {onPress && <Icon icon={trailingIcon} tone="secondary" size={18} />}
+      </Row>
+      {!hit.isLocked && <HitDetail hit={hit} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm, paddingVertical: spacing.md },
+  heading: { flex: 1, gap: 2 },
+});

@@ -1,0 +1,34 @@
+import { createSelector } from '@reduxjs/toolkit';
+
+import { buildSearchIndex } from './searchIndex';
+import { buildSearchDocument, type SearchItem } from '../../domain/reference/searchDocuments';
+import { selectAccessContext } from '../../store/selectors/access';
+import {
+  selectCatalog,
+  selectVisibleLessons,
+  selectVisibleQuestions,
+} from '../../store/selectors/base';
+import { selectVisibleKeyNumbers, selectVisibleRuleChanges } from '../Reference/selectors';
+
+const selectSearchItems = createSelector(
+  [
+    selectCatalog,
+    selectVisibleLessons,
+    selectVisibleKeyNumbers,
+    selectVisibleRuleChanges,
+    selectVisibleQuestions,
+  ],
+  ({ reference }, lessons, keyNumbers, ruleChanges, questions): SearchItem[] => [
+    ...reference.loadGlossary().map(term => ({ kind: 'term' as const, term })),
+    ...lessons.map(lesson => ({ kind: 'lesson' as const, lesson })),
+    ...keyNumbers.map(keyNumber => ({ kind: 'keyNumber' as const, keyNumber })),
+    ...ruleChanges.map(ruleChange => ({ kind: 'ruleChange' as const, ruleChange })),
+    ...questions.map(question => ({ kind: 'question' as const, question })),
+  ],
+);
+
+/** Built on first use, and again when the target or the access context changes. */
+export const selectSearchIndex = createSelector(
+  [selectSearchItems, selectAccessContext],
+  (items, access) => buildSearchIndex(items.map(item => buildSearchDocument(item, access))),
+);
