@@ -95,6 +95,7 @@ describe('getCurrentStreak', () => {
     [[0, 1, 2], -30, 3],
     [[0, 1, 2, 1], 3, 3],
     [[0, 1, 2, -365], 3, 3],
+    [[0, -365], 1, 1],
     [[0, 1, 2, 365, 3], 5, 0],
   ])(
     'after answers on days %j, on day %d returns %d',

@@ -24,8 +24,8 @@ export function updateStreak(
   if (date === lastActiveDate) return profile;
   if (countDaysBetween(lastActiveDate, date) === 1) return withStreak(profile, streak + 1, date);
 
-  // After a missed day or a clock change, the logged days decide, so no day counts twice. An earlier
-  // `date` replaces the streak only with a longer one, as when a date set ahead is corrected.
+  // After a missed day or a clock change, the logged days decide, so no day counts twice. An
+  // earlier `date` replaces the streak only with a longer one, as when a future date is corrected.
   const consecutiveDays = findConsecutiveDays(dayLogs, date);
   if (date < lastActiveDate && consecutiveDays.length <= streak) return profile;
   return withStreak(profile, consecutiveDays.length, consecutiveDays.at(-1)?.date ?? date);

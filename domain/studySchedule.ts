@@ -29,7 +29,7 @@ export type StudySchedule =
 
 /**
  * Returns the rate that ends the lessons before the final mock days. Lessons over
- * `MAX_LESSONS_PER_DAY` move into those days, and exceed the limit only when `daysLeft` requires it.
+ * `MAX_LESSONS_PER_DAY` move into those days, and exceed the limit only if `daysLeft` requires it.
  */
 function calculateLessonsPerDay(lessonCount: number, daysLeft: number): number {
   const lessonDayCount = Math.max(1, daysLeft - FINAL_MOCK_DAY_COUNT);

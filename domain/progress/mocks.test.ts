@@ -112,6 +112,14 @@ describe('a mock in progress', () => {
     expect(activeMocks[0]?.flags).toEqual([...Array(24).fill(false), true]);
   });
 
+  it('does not modify the mockStarted event when a question is flagged', () => {
+    const event = buildStartEvent('core');
+
+    replayEvents([event, { type: 'mockFlagChanged', ...ACTION, questionIndex: 0, flagged: true }]);
+
+    expect(event).toEqual(buildStartEvent('core'));
+  });
+
   it('changes no XP, weak spot, statistic or readiness', () => {
     const selections = fc.tuple(fc.nat(24), fc.nat(3)).map(indexes => buildSelection(...indexes));
 
