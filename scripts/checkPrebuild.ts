@@ -13,6 +13,8 @@ const APP_IDENTIFIER = 'com.subcool608.app';
 
 const EXPECTED_RELEASE_PERMISSIONS = [
   'android.permission.ACCESS_NETWORK_STATE',
+  // For the Play Billing Library's dependencies. The app's own code makes no request.
+  'android.permission.INTERNET',
   'android.permission.POST_NOTIFICATIONS',
   'android.permission.RECEIVE_BOOT_COMPLETED',
   'android.permission.VIBRATE',
@@ -62,13 +64,8 @@ async function checkAndroidManifest(sourceDirectory: string): Promise<void> {
   const mainManifest = await Manifest.readAndroidManifestAsync(
     `${sourceDirectory}/main/AndroidManifest.xml`,
   );
-  const releaseManifest = await Manifest.readAndroidManifestAsync(
-    `${sourceDirectory}/release/AndroidManifest.xml`,
-  );
 
-  const permissions = [mainManifest, releaseManifest].flatMap(
-    ({ manifest }) => manifest['uses-permission'] ?? [],
-  );
+  const permissions = mainManifest.manifest['uses-permission'] ?? [];
   const removedNames = permissions
     .filter(({ $ }) => $['tools:node'] === 'remove')
     .map(({ $ }) => $['android:name']);
