@@ -98,8 +98,10 @@ export const SCENARIOS = {
     settings: SETTINGS,
     entitlement: LIFETIME,
     events: createHistory(timeMs, {
-      mockExamIds: Array.from({ length: 20 }, () => getVisibleMockExamIds('universal')).flat(),
+      mockExamIds: Array.from({ length: 8 }, () => getVisibleMockExamIds('universal')).flat(),
       dayCount: 365,
+      // Sized to fit the 5 MB that the browser preview can store.
+      practiceAnswersPerDay: 20,
       accuracyRange: [0.5, 0.9],
     }),
   }),

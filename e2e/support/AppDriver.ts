@@ -1,0 +1,164 @@
+import { expect, type Page } from '@playwright/test';
+
+import { bundledQuestions } from '../../content/bundledQuestions';
+import type { ScenarioName } from '../../dev/scenarios';
+import type { Question } from '../../domain/types/content';
+import type { MockExamId } from '../../domain/types/mock';
+import type { Locale } from '../../domain/types/settings';
+import { createI18n } from '../../locales/createI18n';
+
+type Role = Parameters<Page['getByRole']>[0];
+type Name = string | RegExp;
+
+const questionsByStem = new Map(
+  (bundledQuestions as Question[]).map(question => [question.stem, question]),
+);
+
+/** Matches an accessible name that begins with the whole words of `text`. */
+export function matchPrefix(text: string) {
+  return new RegExp(`^${text.replace(/[.*+?^${}()|[\]\\]/g, '\\$&')}(?!\\w)`);
+}
+
+/** Drives the browser preview as a learner would, in either language. */
+export class AppDriver {
+  readonly t;
+  /** Set by a test that provokes a fault which the app is meant to log. */
+  expectedLog: RegExp | undefined;
+
+  constructor(
+    readonly page: Page,
+    locale: Locale,
+  ) {
+    this.t = createI18n(locale).t;
+  }
+
+  async openScenario(scenario: ScenarioName, options: Record<string, string> = {}) {
+    await this.page.goto(`/?${new URLSearchParams({ scenario, ...options })}`);
+    await expect(this.getControl('heading', 'Subcool 608')).toBeVisible({ timeout: 60_000 });
+  }
+
+  getControl(role: Role, name: Name) {
+    return this.page.getByRole(role, { name, exact: true });
+  }
+
+  getText(text: Name) {
+    return this.page.getByText(text, { exact: true }).filter({ visible: true });
+  }
+
+  async scrollToText(text: string) {
+    await this.getText(text)
+      .first()
+      .evaluate(element => element.scrollIntoView());
+  }
+
+  /** An open dialog is last in the document, so its button wins over one of the same name. */
+  async pressButton(name: Name) {
+    await this.getControl('button', name).last().click();
+  }
+
+  /** Presses the first row or tile whose title is `title`. */
+  async pressRow(title: string, role: Role = 'button') {
+    await this.getControl(role, matchPrefix(title)).first().click();
+  }
+
+  async pressTab(name: Name) {
+    await this.getControl('tab', name).click();
+  }
+
+  async openTab(area: 'home' | 'learn' | 'practice' | 'reference' | 'progress') {
+    await this.pressTab(this.t(`common.area.${area}`));
+  }
+
+  async openTile(area: 'mock' | 'weakSpots' | 'lightning' | 'review') {
+    await this.pressButton(new RegExp(`^${this.t(`common.area.${area}`)}(,|$)`));
+  }
+
+  async openSettings() {
+    await this.pressButton(this.t('settings.title'));
+  }
+
+  async pressNext() {
+    await this.pressButton(this.t('common.next'));
+  }
+
+  async pressBack() {
+    await this.pressButton(this.t('common.back'));
+  }
+
+  getStem() {
+    return this.page.getByTestId('question-stem').filter({ visible: true });
+  }
+
+  async getShownQuestion() {
+    const stem = await this.getStem().innerText();
+    const question = questionsByStem.get(stem);
+    if (!question) throw new Error(`No bundled question has the stem "${stem}"`);
+    return question;
+  }
+
+  /** Answers the question on screen, and returns it with the index of the chosen option. */
+  async answerQuestion(isCorrect = true) {
+    const question = await this.getShownQuestion();
+    const chosenIndex = (question.correctIndex + (isCorrect ? 0 : 1)) % question.options.length;
+    await this.getControl('radio', question.options[chosenIndex]).click();
+    return { question, chosenIndex };
+  }
+
+  /** Answers `count` questions, the first `missCount` of them wrongly, pressing Next after each. */
+  async answerQuestions(count: number, missCount = 0) {
+    for (let index = 0; index < count; index += 1) {
+      await this.answerQuestion(index >= missCount);
+      await this.pressNext();
+    }
+  }
+
+  async answerLightningItem(isCorrect = true) {
+    const question = await this.getShownQuestion();
+    const [proposedAnswer] = await this.page.getByTestId('proposed-answer').allInnerTexts();
+    if (proposedAnswer === undefined) {
+      await this.answerQuestion(isCorrect);
+    } else {
+      const isTrue = proposedAnswer === question.options[question.correctIndex];
+      await this.getControl('radio', this.t(`lightning.${isTrue === isCorrect}`)).click();
+    }
+    await expect(this.getStem()).not.toHaveText(question.stem);
+  }
+
+  async startPractice(questionCount = 20) {
+    await this.openTab('practice');
+    await this.pressButton(this.t('practice.start', { count: questionCount }));
+  }
+
+  /** Starts `examId` from the Mock Exams screen. */
+  async startMock(examId: MockExamId) {
+    await this.pressRow(this.t(`mock.title.${examId}`));
+    await this.pressButton(this.t('mock.start'));
+  }
+
+  /** Answers the last `count` questions of the open mock and submits it. */
+  async finishMock(count: number, missCount = 0) {
+    await this.answerQuestions(count - 1, missCount);
+    await this.answerQuestion();
+    await this.pressButton(this.t('mock.finish'));
+    await this.pressButton(this.t('mock.submit'));
+  }
+
+  /** Pages from the first card of an open lesson to its quiz. */
+  async readLesson(cardCount: number) {
+    for (let index = 1; index < cardCount; index += 1) await this.pressNext();
+    await this.pressButton(this.t('learn.startQuiz'));
+  }
+
+  /** Exports from the Settings screen and returns the path of the file. */
+  async exportBackup() {
+    const download = this.page.waitForEvent('download');
+    await this.pressRow(this.t('records.export.title'));
+    return (await download).path();
+  }
+
+  async pickBackup(filePath: string) {
+    const fileChooser = this.page.waitForEvent('filechooser');
+    await this.pressRow(this.t('records.restore.title'));
+    await (await fileChooser).setFiles(filePath);
+  }
+}

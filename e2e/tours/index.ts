@@ -1,0 +1,6 @@
+import { settingsTours } from './settingsTours';
+import { mockTours } from './mockTours';
+import { overviewTours } from './overviewTours';
+import { studyTours } from './studyTours';
+
+export const TOURS = { ...overviewTours, ...studyTours, ...mockTours, ...settingsTours };
