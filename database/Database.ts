@@ -1,14 +1,13 @@
-import { CHUNK_SIZE, decodeLine, getChunkIndex, joinChunk, splitChunk, TOMBSTONE } from './chunks';
+import { CHUNK_SIZE, decodeLine, encodeLine, getChunkIndex, joinChunk, splitChunk } from './chunks';
+import { commitGeneration, removeOtherGenerations } from './generations';
 import {
-  ACTIVE_GENERATION_KEY,
   ENTITLEMENT_KEY,
   type Generation,
   getChunkKey,
   getSettingsKey,
   getSnapshotKey,
-  isKeyOfOtherGeneration,
 } from './keys';
-import type { KeyValueStorage, StorageEntry } from './keyValueStorage';
+import type { KeyValueStorage } from './keyValueStorage';
 import { createRecordDecoder, getSchemaVersion, type Migration } from './migrations';
 import { type DigestFunction, encodeSnapshot } from './snapshot';
 import { WriteQueue } from './WriteQueue';
@@ -45,8 +44,9 @@ export class Database {
 
   /** Appends `event` to the log. `progress` is the state with that event applied. */
   appendEvent(event: ProgressEvent, progress: Progress): void {
-    const chunkKey = getChunkKey(this.generation, getChunkIndex(progress.eventCount - 1));
-    this.openChunkLines.push(JSON.stringify(event));
+    const eventIndex = progress.eventCount - 1;
+    const chunkKey = getChunkKey(this.generation, getChunkIndex(eventIndex));
+    this.openChunkLines.push(encodeLine(event, eventIndex));
     this.writeQueue.enqueueWrite(chunkKey, joinChunk(this.openChunkLines));
     if (this.openChunkLines.length === CHUNK_SIZE) this.openChunkLines = [];
 
@@ -74,9 +74,10 @@ export class Database {
     });
   }
 
-  /** Deletes what a finished or interrupted `replaceRecords` left behind. */
   removeInactiveGenerations(): void {
-    this.runMaintenance('Removing inactive generations', () => this.removeInactiveKeys());
+    this.runMaintenance('Removing inactive generations', () =>
+      removeOtherGenerations(this.options.storage, this.generation),
+    );
   }
 
   /** Returns undefined when the event at `eventIndex` is damaged. */
@@ -85,63 +86,59 @@ export class Database {
     return decodeLine(lines[eventIndex % CHUNK_SIZE], currentFormatDecoder);
   }
 
-  /** Reads the first `eventCount` events. `damagedCount` leaves out those already quarantined. */
+  /** Reads the first `eventCount` events. `damagedCount` counts those that are unreadable. */
   async readEvents(eventCount: number): Promise<{ events: ProgressEvent[]; damagedCount: number }> {
+    const { generation } = this;
     const events: ProgressEvent[] = [];
-    let damagedCount = 0;
-    let lines: string[] = [];
-    for (let eventIndex = 0; eventIndex < eventCount; eventIndex += 1) {
-      const offset = eventIndex % CHUNK_SIZE;
-      if (offset === 0) lines = await this.readChunk(getChunkIndex(eventIndex));
-      const event = decodeLine(lines[offset], currentFormatDecoder);
-      if (event) events.push(event);
-      else if (lines[offset] !== TOMBSTONE) damagedCount += 1;
+    for (let start = 0; start < eventCount; start += CHUNK_SIZE) {
+      const chunkIndex = getChunkIndex(start);
+      const lines = await this.readChunk(chunkIndex).catch((error: unknown) => {
+        this.options.logError(`Reading chunk ${chunkIndex} failed`, error);
+        return [];
+      });
+      for (const line of lines.slice(0, eventCount - start)) {
+        const event = decodeLine(line, currentFormatDecoder);
+        if (event) events.push(event);
+      }
     }
-    return { events, damagedCount };
+    if (generation !== this.generation) {
+      throw new Error(`Generation ${generation.sequence} was replaced while its log was read`);
+    }
+    return { events, damagedCount: eventCount - events.length };
   }
 
   /**
-   * Replaces every record but the entitlement, and returns the new progress. The records go under
-   * a new generation that one write then activates, so a failure or a kill changes nothing.
+   * Replaces every record but the entitlement. A failure or a kill changes nothing. `onReplaced`
+   * runs synchronously with the switch, so no change to the old state can reach the new records.
    */
-  replaceRecords(settings: Settings | null, events: readonly ProgressEvent[]): Promise<Progress> {
+  replaceRecords(
+    settings: Settings | null,
+    events: readonly ProgressEvent[],
+    onReplaced?: (progress: Progress) => void,
+  ): Promise<void> {
     return this.writeQueue.runExclusively(async () => {
       const { storage, migrations } = this.options;
       const schemaVersion = getSchemaVersion(migrations);
       const generation = { schemaVersion, sequence: this.generation.sequence + 1 };
       const progress = replayEvents(events);
-      const lines = events.map(event => JSON.stringify(event));
-
-      const entries: StorageEntry[] = [];
-      if (settings) entries.push([getSettingsKey(generation), JSON.stringify(settings)]);
-      for (let start = 0; start < lines.length; start += CHUNK_SIZE) {
-        const chunk = joinChunk(lines.slice(start, start + CHUNK_SIZE));
-        entries.push([getChunkKey(generation, getChunkIndex(start)), chunk]);
-      }
+      const eventLines = events.map(encodeLine);
 
       try {
-        await this.removeInactiveKeys();
-        if (entries.length > 0) await storage.multiSet(entries);
-        await storage.setItem(ACTIVE_GENERATION_KEY, JSON.stringify(generation));
-        this.generation = generation;
-        this.openChunkLines = lines.slice(getChunkIndex(lines.length) * CHUNK_SIZE);
-        this.writeQueue.discardWrites(key => key !== ENTITLEMENT_KEY);
+        await commitGeneration(storage, generation, { settings, eventLines });
       } finally {
+        // Queued first, so that on a full disk the pending writes get the space that it frees.
         this.removeInactiveGenerations();
       }
+      this.generation = generation;
+      this.openChunkLines = eventLines.slice(getChunkIndex(eventLines.length) * CHUNK_SIZE);
+      this.writeQueue.discardWrites(key => key !== ENTITLEMENT_KEY);
       if (events.length > 0) this.saveSnapshot(progress);
-      return progress;
+      onReplaced?.(progress);
     });
   }
 
   private async readChunk(chunkIndex: number): Promise<string[]> {
     return splitChunk(await this.writeQueue.readValue(getChunkKey(this.generation, chunkIndex)));
-  }
-
-  private async removeInactiveKeys(): Promise<void> {
-    const keys = await this.options.storage.getAllKeys();
-    const inactiveKeys = keys.filter(key => isKeyOfOtherGeneration(key, this.generation));
-    if (inactiveKeys.length > 0) await this.options.storage.multiRemove(inactiveKeys);
   }
 
   /** Queues a task whose failure loses no data, so it is logged and not retried. */

@@ -30,6 +30,10 @@ export function serializeBackup(backup: Backup): string {
   return JSON.stringify({ format: BACKUP_FORMAT, schemaVersion, ...backup });
 }
 
+function isPartOfBackup(text: string): boolean {
+  return text.includes(BACKUP_FORMAT) || JSON.stringify({ format: BACKUP_FORMAT }).startsWith(text);
+}
+
 export function parseBackup(
   fileText: string,
   migrations: readonly Migration[] = MIGRATIONS,
@@ -39,7 +43,7 @@ export function parseBackup(
   if (text === '') return { fault: 'empty' };
 
   const json = parseJson(text);
-  if (json === undefined) return { fault: text.includes(BACKUP_FORMAT) ? 'truncated' : 'foreign' };
+  if (json === undefined) return { fault: isPartOfBackup(text) ? 'truncated' : 'foreign' };
   if (!formatSchema.safeParse(json).success) return { fault: 'foreign' };
 
   const storedVersion = versionedSchema.safeParse(json).data?.schemaVersion ?? 0;

@@ -8,16 +8,37 @@ export const CHUNK_SIZE = 100;
 /** Stands in for a record that was quarantined. In a chunk it keeps the later events' positions. */
 export const TOMBSTONE = 'null';
 
+const LINE_OFFSET_PATTERN = /^\{"offset":(\d\d?),/;
+
 export function getChunkIndex(eventIndex: number): number {
   return Math.floor(eventIndex / CHUNK_SIZE);
 }
 
+function parseLineOffset(line = ''): number | undefined {
+  const match = LINE_OFFSET_PATTERN.exec(line);
+  return match ? Number(match[1]) : undefined;
+}
+
+/** Returns the lines of `text`, each at its own offset even when damage has split or joined others. */
 export function splitChunk(text: string | null): string[] {
-  return text === null ? [] : text.split('\n').slice(0, CHUNK_SIZE);
+  const storedLines = text?.split('\n') ?? [];
+  if (parseLineOffset(storedLines.at(-1)) === storedLines.length - 1) return storedLines;
+
+  const lines: (string | undefined)[] = [];
+  let offset = -1;
+  for (const line of storedLines) {
+    offset = parseLineOffset(line) ?? offset + 1;
+    lines[offset] = line;
+  }
+  return Array.from(lines.slice(0, CHUNK_SIZE), line => line ?? TOMBSTONE);
 }
 
 export function joinChunk(lines: readonly string[]): string {
   return lines.join('\n');
+}
+
+export function encodeLine(event: ProgressEvent, eventIndex: number): string {
+  return JSON.stringify({ offset: eventIndex % CHUNK_SIZE, ...event });
 }
 
 /** Returns undefined for a missing, damaged or tombstoned line. */

@@ -5,21 +5,22 @@ export const ACTIVE_GENERATION_KEY = 'activeGeneration';
 export const ENTITLEMENT_KEY = 'entitlement';
 
 const GENERATION_KEY_PATTERN = /^v(\d+)\/g(\d+)\//;
+const SETTINGS_KEY_PATTERN = /^v\d+\/g\d+\/settings$/;
 
-function getPrefix({ schemaVersion, sequence }: Generation): string {
+export function getKeyPrefix({ schemaVersion, sequence }: Generation): string {
   return `v${schemaVersion}/g${sequence}/`;
 }
 
 function getChunkPrefix(generation: Generation): string {
-  return `${getPrefix(generation)}events/`;
+  return `${getKeyPrefix(generation)}events/`;
 }
 
 export function getSettingsKey(generation: Generation): string {
-  return `${getPrefix(generation)}settings`;
+  return `${getKeyPrefix(generation)}settings`;
 }
 
 export function getSnapshotKey(generation: Generation): string {
-  return `${getPrefix(generation)}snapshot`;
+  return `${getKeyPrefix(generation)}snapshot`;
 }
 
 export function getChunkKey(generation: Generation, chunkIndex: number): string {
@@ -28,11 +29,11 @@ export function getChunkKey(generation: Generation, chunkIndex: number): string 
 
 /** Quarantined values belong to a generation, so that Reset deletes them too. */
 export function getQuarantineKey(generation: Generation, key: string): string {
-  return `${getPrefix(generation)}quarantine/${key}`;
+  return `${getKeyPrefix(generation)}quarantine/${key}`;
 }
 
 export function isKeyOfOtherGeneration(key: string, generation: Generation): boolean {
-  return GENERATION_KEY_PATTERN.test(key) && !key.startsWith(getPrefix(generation));
+  return GENERATION_KEY_PATTERN.test(key) && !key.startsWith(getKeyPrefix(generation));
 }
 
 /** Returns one more than the highest chunk index of `generation` among `keys`. */
@@ -43,11 +44,12 @@ export function countChunks(keys: readonly string[], generation: Generation): nu
     .reduce((count, key) => Math.max(count, Number(key.slice(prefix.length)) + 1), 0);
 }
 
-/** Returns the oldest generation among `keys`. A later one is an unfinished replacement. */
-export function findOldestGeneration(keys: readonly string[]): Generation | undefined {
-  const generations = keys.flatMap(key => {
-    const match = GENERATION_KEY_PATTERN.exec(key);
-    return match ? { schemaVersion: Number(match[1]), sequence: Number(match[2]) } : [];
-  });
-  return generations.sort((a, b) => a.sequence - b.sequence)[0];
+export function isSettingsKey(key: string): boolean {
+  return SETTINGS_KEY_PATTERN.test(key);
+}
+
+/** Returns undefined when `key` belongs to no generation. */
+export function parseKeyGeneration(key: string): Generation | undefined {
+  const match = GENERATION_KEY_PATTERN.exec(key);
+  return match ? { schemaVersion: Number(match[1]), sequence: Number(match[2]) } : undefined;
 }

@@ -26,10 +26,15 @@ export function createRecordDecoder(
 
   function upgradeRecord(kind: keyof Migration, record: unknown): unknown {
     if (typeof record !== 'object' || record === null) return record;
-    return pendingMigrations.reduce<unknown>(
-      (upgradedRecord, migration) => migration[kind]?.(upgradedRecord) ?? upgradedRecord,
-      record,
-    );
+    try {
+      return pendingMigrations.reduce<unknown>(
+        (upgradedRecord, migration) => migration[kind]?.(upgradedRecord) ?? upgradedRecord,
+        record,
+      );
+    } catch {
+      // A migration runs before validation, so a damaged `record` can make it throw.
+      return undefined;
+    }
   }
 
   return {

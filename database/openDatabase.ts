@@ -1,7 +1,10 @@
+import { encodeLine } from './chunks';
 import { Database, type DatabaseOptions, SNAPSHOT_INTERVAL } from './Database';
+import { commitGeneration, encodeGeneration } from './generations';
 import { ACTIVE_GENERATION_KEY, getQuarantineKey } from './keys';
 import { getSchemaVersion } from './migrations';
-import { readStoredData } from './readStoredData';
+import { readStoredData, type StoredData } from './readStoredData';
+import { reconcileSettings } from './reconcileSettings';
 import type { Entitlement } from '../domain/types/entitlement';
 import type { Progress } from '../domain/types/progress';
 import type { Settings } from '../domain/types/settings';
@@ -15,42 +18,46 @@ export type OpenedDatabase = {
   hasQuarantinedRecords: boolean;
 };
 
+/** Commits the upgraded records as a new generation, and opens that. */
+async function migrateDatabase(
+  options: DatabaseOptions,
+  { generation, settings, replayedEvents, damagedRecords }: StoredData,
+): Promise<OpenedDatabase> {
+  await commitGeneration(
+    options.storage,
+    { schemaVersion: getSchemaVersion(options.migrations), sequence: generation.sequence + 1 },
+    { settings, eventLines: replayedEvents.map(encodeLine), damagedRecords },
+  );
+  return { ...(await openDatabase(options)), hasQuarantinedRecords: damagedRecords.length > 0 };
+}
+
 /**
- * Loads the stored records, then repairs and migrates them. It rejects when a read fails, with
- * `NewerSchemaError` for data from a newer release, and in both cases has written nothing.
+ * Loads the stored records, then repairs or migrates them. It rejects when a read or a migration
+ * fails, and with `NewerSchemaError` for data from a newer release. The records are then unchanged.
  */
 export async function openDatabase(options: DatabaseOptions): Promise<OpenedDatabase> {
-  const stored = await readStoredData(options.storage, options.digestText, options.migrations);
-  const { generation, damagedRecords, entitlement } = stored;
+  const stored = await readStoredData(options);
+  const { generation, damagedRecords, settings, entitlement, progress } = stored;
+  if (generation.schemaVersion < getSchemaVersion(options.migrations)) {
+    return migrateDatabase(options, stored);
+  }
+
   const database = new Database(options, generation, stored.openChunkLines);
   const { writeQueue } = database;
-
+  if (stored.hasRemovableGenerations) database.removeInactiveGenerations();
+  if (stored.isFirstLaunch) {
+    writeQueue.enqueueWrite(ACTIVE_GENERATION_KEY, encodeGeneration(generation));
+  }
   for (const { key, damagedText, repairedText } of damagedRecords) {
     options.logError(`Quarantined the damaged record at key ${key}`, undefined);
     writeQueue.enqueueWrite(getQuarantineKey(generation, key), damagedText);
     writeQueue.enqueueWrite(key, repairedText);
   }
-  if (!stored.hasActiveGenerationKey) {
-    writeQueue.enqueueWrite(ACTIVE_GENERATION_KEY, JSON.stringify(generation));
-  }
-  if (stored.hasInactiveGenerations) database.removeInactiveGenerations();
+  if (stored.replayedEvents.length >= SNAPSHOT_INTERVAL) database.saveSnapshot(progress);
 
-  // Changing the goal writes an event and then the settings. After a kill between the two writes,
-  // the event completes the change.
-  const settings = stored.settings && {
-    ...stored.settings,
-    dailyGoal: stored.progress.changedDailyGoal ?? stored.settings.dailyGoal,
-  };
-
-  let { progress } = stored;
-  if (generation.schemaVersion < getSchemaVersion(options.migrations)) {
-    progress = await database.replaceRecords(settings, stored.replayedEvents);
-  } else if (stored.replayedEvents.length >= SNAPSHOT_INTERVAL) {
-    database.saveSnapshot(progress);
-  }
   return {
     database,
-    settings,
+    settings: settings && reconcileSettings(settings, progress),
     entitlement,
     progress,
     hasQuarantinedRecords: damagedRecords.length > 0,

@@ -1,20 +1,22 @@
 import { TOMBSTONE } from './chunks';
+import type { DatabaseOptions } from './Database';
+import { decodeGeneration, encodeGeneration, inferActiveGeneration } from './generations';
 import {
   ACTIVE_GENERATION_KEY,
   ENTITLEMENT_KEY,
-  findOldestGeneration,
   type Generation,
+  getQuarantineKey,
   getSettingsKey,
   getSnapshotKey,
   isKeyOfOtherGeneration,
 } from './keys';
-import type { KeyValueStorage } from './keyValueStorage';
-import { createRecordDecoder, getSchemaVersion, type Migration } from './migrations';
+import { createRecordDecoder, getSchemaVersion } from './migrations';
 import { parseJson } from './parseJson';
 import { type DamagedRecord, type LogReplay, replayLog } from './replayLog';
-import { entitlementSchema, generationSchema, versionedSchema } from './schemas';
-import { decodeSnapshot, type DigestFunction } from './snapshot';
+import { entitlementSchema, versionedSchema } from './schemas';
+import { decodeSnapshot } from './snapshot';
 import { type Entitlement, FREE_ENTITLEMENT } from '../domain/types/entitlement';
+import type { Progress } from '../domain/types/progress';
 import type { Settings } from '../domain/types/settings';
 
 export class NewerSchemaError extends Error {
@@ -25,8 +27,8 @@ export class NewerSchemaError extends Error {
 
 export type StoredData = LogReplay & {
   generation: Generation;
-  hasActiveGenerationKey: boolean;
-  hasInactiveGenerations: boolean;
+  isFirstLaunch: boolean;
+  hasRemovableGenerations: boolean;
   /** Null until onboarding is complete. */
   settings: Settings | null;
   entitlement: Entitlement;
@@ -37,12 +39,31 @@ function assertSupportedVersion(record: unknown, schemaVersion: number): void {
   if (storedVersion > schemaVersion) throw new NewerSchemaError(storedVersion, schemaVersion);
 }
 
+/** An inferred generation may be the wrong one, so the others stay until a Reset or a restore. */
+function hasRemovableGenerations(keys: readonly string[], generation: Generation): boolean {
+  return (
+    keys.some(key => isKeyOfOtherGeneration(key, generation)) &&
+    !keys.includes(getQuarantineKey(generation, ACTIVE_GENERATION_KEY))
+  );
+}
+
+/** The snapshot is a cache, so a failed read is a cache miss. */
+async function readSnapshot(
+  { storage, digestText, logError }: DatabaseOptions,
+  generation: Generation,
+): Promise<Progress | undefined> {
+  try {
+    const text = await storage.getItem(getSnapshotKey(generation));
+    return text ? await decodeSnapshot(text, digestText) : undefined;
+  } catch (error) {
+    logError('Reading the snapshot failed', error);
+    return undefined;
+  }
+}
+
 /** Reads and validates everything that start-up needs. It writes nothing; a failed read throws. */
-export async function readStoredData(
-  storage: KeyValueStorage,
-  digestText: DigestFunction,
-  migrations: readonly Migration[],
-): Promise<StoredData> {
+export async function readStoredData(options: DatabaseOptions): Promise<StoredData> {
+  const { storage, migrations } = options;
   const schemaVersion = getSchemaVersion(migrations);
   const damagedRecords: DamagedRecord[] = [];
 
@@ -58,32 +79,38 @@ export async function readStoredData(
     return value;
   }
 
-  const [keys, activeGeneration] = await Promise.all([
+  const [keys, generationText] = await Promise.all([
     storage.getAllKeys(),
-    readRecord(ACTIVE_GENERATION_KEY, record => {
-      assertSupportedVersion(record, schemaVersion);
-      return generationSchema.safeParse(record).data;
-    }),
+    storage.getItem(ACTIVE_GENERATION_KEY),
   ]);
-  const generation = activeGeneration ??
-    findOldestGeneration(keys) ?? { schemaVersion, sequence: 1 };
-  assertSupportedVersion(generation, schemaVersion);
+  const generationRecord = generationText && parseJson(generationText);
+  assertSupportedVersion(generationRecord, schemaVersion);
+  const storedGeneration = decodeGeneration(generationRecord);
+  const inferredGeneration = storedGeneration ? undefined : inferActiveGeneration(keys);
+  if (inferredGeneration) {
+    assertSupportedVersion(inferredGeneration, schemaVersion);
+    damagedRecords.push({
+      key: ACTIVE_GENERATION_KEY,
+      damagedText: generationText ?? '',
+      repairedText: encodeGeneration(inferredGeneration),
+    });
+  }
+  const generation = storedGeneration ?? inferredGeneration ?? { schemaVersion, sequence: 1 };
 
   const decoder = createRecordDecoder(generation.schemaVersion, migrations);
-  const [settings = null, entitlement = FREE_ENTITLEMENT, snapshotText] = await Promise.all([
+  const [settings = null, entitlement = FREE_ENTITLEMENT, snapshot] = await Promise.all([
     readRecord(getSettingsKey(generation), decoder.decodeSettings),
     readRecord(ENTITLEMENT_KEY, record => entitlementSchema.safeParse(record).data),
-    generation.schemaVersion === schemaVersion ? storage.getItem(getSnapshotKey(generation)) : null,
+    generation.schemaVersion === schemaVersion ? readSnapshot(options, generation) : undefined,
   ]);
-  const snapshot = snapshotText ? await decodeSnapshot(snapshotText, digestText) : undefined;
   const replay = await replayLog({ storage, keys, generation, decoder, snapshot });
 
   return {
     ...replay,
     damagedRecords: [...damagedRecords, ...replay.damagedRecords],
     generation,
-    hasActiveGenerationKey: activeGeneration !== undefined,
-    hasInactiveGenerations: keys.some(key => isKeyOfOtherGeneration(key, generation)),
+    isFirstLaunch: !storedGeneration && !inferredGeneration,
+    hasRemovableGenerations: !inferredGeneration && hasRemovableGenerations(keys, generation),
     settings,
     entitlement,
   };

@@ -1,6 +1,5 @@
 import { z } from 'zod';
 
-import type { Generation } from './keys';
 import { MOCK_SECTION_SIZE } from '../domain/mockDraw';
 import { OPTION_COUNT, SECTION_IDS } from '../domain/types/content';
 import { type Entitlement, TIERS } from '../domain/types/entitlement';
@@ -9,12 +8,18 @@ import type { MockAttempt } from '../domain/types/mock';
 import { ANSWER_MODES } from '../domain/types/progress';
 import { APPEARANCES, LOCALES, type Settings, TARGETS } from '../domain/types/settings';
 
+/** Keeps a chunk of restored events under the 2 MB that Android can read back. */
+const MAX_STRING_LENGTH = 100;
+
 /** Content ids become object keys. The required hyphen rules out names such as `constructor`. */
-const contentId = z.string().regex(/^[a-z0-9]+-[a-z0-9-]+$/);
-const recordId = z.string().min(1);
+const contentId = z
+  .string()
+  .max(MAX_STRING_LENGTH)
+  .regex(/^[a-z0-9]+-[a-z0-9-]+$/);
+const recordId = z.string().min(1).max(MAX_STRING_LENGTH);
 const count = z.int().nonnegative();
 const optionIndex = count.lt(OPTION_COUNT);
-const dateTime = z.iso.datetime();
+const dateTime = z.iso.datetime().max(MAX_STRING_LENGTH);
 const localDate = z.iso.date();
 const sectionId = z.enum(SECTION_IDS);
 const dailyGoal = z.int().positive();
@@ -22,7 +27,7 @@ const dailyGoal = z.int().positive();
 /** Only `schemaVersion` is guaranteed to keep its meaning in data from a newer release. */
 export const versionedSchema = z.object({ schemaVersion: z.int().positive() });
 
-export const generationSchema: z.ZodType<Generation> = versionedSchema.extend({ sequence: count });
+export const generationSchema = versionedSchema.extend({ sequence: count, keyPrefix: z.string() });
 
 export const settingsSchema: z.ZodType<Settings> = z.object({
   target: z.enum(TARGETS),
@@ -52,11 +57,15 @@ function hasEntryPerQuestion(attempt: MockAttempt): boolean {
   );
 }
 
+function hasScorePerSection({ status, sectionIds, sectionScores }: MockAttempt): boolean {
+  return sectionScores.length === (status === 'submitted' ? sectionIds.length : 0);
+}
+
 const attempt = z
   .object({
     id: recordId,
     kind: z.enum(['section', 'universal']),
-    sectionIds: z.array(sectionId),
+    sectionIds: z.array(sectionId).max(SECTION_IDS.length),
     questionIds: z.array(contentId),
     answers: z.array(optionIndex.nullable()),
     answerKeys: z.array(optionIndex),
@@ -71,7 +80,8 @@ const attempt = z
       z.object({ sectionId, correct: count.max(MOCK_SECTION_SIZE), passed: z.boolean() }),
     ),
   })
-  .refine(hasEntryPerQuestion, 'The per-question arrays must hold 25 entries for each section');
+  .refine(hasEntryPerQuestion, 'The per-question arrays must hold 25 entries for each section')
+  .refine(hasScorePerSection, 'sectionScores must hold one entry for each submitted section');
 
 const studyDay = { date: localDate, dailyGoal };
 const lessonAction = { lessonId: contentId, at: dateTime };

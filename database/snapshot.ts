@@ -1,7 +1,7 @@
 import type { Progress } from '../domain/types/progress';
 
 /** Raise this when `Progress` or a reducer changes. An older snapshot is rebuilt from the log. */
-const SNAPSHOT_VERSION = 1;
+export const SNAPSHOT_VERSION = 1;
 
 /** Returns a hexadecimal digest of `text`. */
 export type DigestFunction = (text: string) => Promise<string>;

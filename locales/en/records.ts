@@ -7,6 +7,8 @@ export const records = {
     title: 'Back up progress',
     hint: 'Save or send one file',
     failed: 'The backup could not be made. Free some space on your device and try again.',
+    tooLarge:
+      'No backup was made: your history is over the {{megabytes}} MB limit. Your progress is still on this device.',
     incomplete_one: '{{count}} damaged record could not be read and is not in the backup.',
     incomplete_other: '{{count}} damaged records could not be read and are not in the backup.',
   },
@@ -30,7 +32,7 @@ export const records = {
         'This file is not a Subcool 608 backup, or it was saved in a text encoding other than UTF-8.',
       truncated: 'This backup is cut off or was edited. Download it again or make a new one.',
       newerVersion: 'This backup comes from a newer version of the app. Update the app first.',
-      damaged: 'Some records in this backup are damaged. Make a new backup.',
+      damaged: 'Some records in this backup are damaged or were edited. Make a new backup.',
       tooLarge: 'This file is over {{megabytes}} MB, the limit for a backup.',
     },
   },
@@ -56,7 +58,8 @@ export const records = {
     },
     readFailed: {
       title: 'Your progress did not open',
-      message: 'Nothing was changed or deleted. Try again, or restart your device.',
+      message:
+        'Nothing was changed or deleted. Try again. If it keeps failing, free some space and restart your device.',
     },
     newerVersion: {
       title: 'Update the app',

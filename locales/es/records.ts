@@ -7,6 +7,8 @@ export const records = {
     title: 'Respaldar progreso',
     hint: 'Guarda o envía un archivo',
     failed: 'No se pudo crear el respaldo. Libera espacio en tu dispositivo e inténtalo de nuevo.',
+    tooLarge:
+      'No se creó el respaldo: tu historial pasa del límite de {{megabytes}} MB. Tu progreso sigue en este dispositivo.',
     incomplete_one: '{{count}} registro dañado no se pudo leer y no está en el respaldo.',
     incomplete_other: '{{count}} registros dañados no se pudieron leer y no están en el respaldo.',
   },
@@ -31,7 +33,8 @@ export const records = {
       truncated:
         'Este respaldo está incompleto o fue editado. Descárgalo otra vez o crea uno nuevo.',
       newerVersion: 'Este respaldo viene de una versión más nueva de la app. Actualízala primero.',
-      damaged: 'Algunos registros de este respaldo están dañados. Crea un respaldo nuevo.',
+      damaged:
+        'Algunos registros de este respaldo están dañados o fueron editados. Crea un respaldo nuevo.',
       tooLarge: 'Este archivo pasa de {{megabytes}} MB, el límite de un respaldo.',
     },
   },
@@ -57,7 +60,8 @@ export const records = {
     },
     readFailed: {
       title: 'No se abrió tu progreso',
-      message: 'No se cambió ni se borró nada. Reintenta o reinicia tu dispositivo.',
+      message:
+        'No se cambió ni se borró nada. Reintenta. Si sigue fallando, libera espacio y reinicia tu dispositivo.',
     },
     newerVersion: {
       title: 'Actualiza la app',

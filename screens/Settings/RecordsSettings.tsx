@@ -14,10 +14,15 @@ import { RowGroup } from '../../components/RowGroup';
 import { TitledSection } from '../../components/TitledSection';
 import { MAX_BACKUP_MEGABYTES } from '../../database/backup';
 import { useAppDispatch } from '../../store/hooks';
-import { exportBackup, pickBackup, type PickedBackup } from '../../store/thunks/records';
+import {
+  exportBackup,
+  type ExportResult,
+  pickBackup,
+  type PickedBackup,
+} from '../../store/thunks/records';
 import type { AppThunk } from '../../store/types';
 
-type Outcome = PickedBackup | { damagedCount: number } | { isRestored: true };
+type Outcome = PickedBackup | ExportResult | { isRestored: true };
 
 function OutcomeNotice({ outcome }: { outcome: Outcome }): ReactElement | null {
   const { t } = useTranslation();
@@ -35,6 +40,10 @@ function OutcomeNotice({ outcome }: { outcome: Outcome }): ReactElement | null {
     return (
       <Notice isAlert accent="green" icon={CircleCheckIcon} title={t('records.restore.done')} />
     );
+  if ('isTooLarge' in outcome) {
+    const message = t('records.export.tooLarge', { megabytes: MAX_BACKUP_MEGABYTES });
+    return <Notice isAlert accent="red" message={message} />;
+  }
   if ('damagedCount' in outcome && outcome.damagedCount > 0) {
     return (
       <Notice
@@ -94,6 +103,7 @@ export function RecordsSettings(): ReactElement {
           leading={{ icon: TrashIcon, accent: 'red' }}
           tone="red"
           title={t('records.reset.title')}
+          disabled={status === 'running'}
           onPress={() => setIsResetOpen(true)}
         />
       </RowGroup>

@@ -5,6 +5,7 @@ import {
   parseBackup,
   serializeBackup,
 } from '../../database/backup';
+import { reconcileSettings } from '../../database/reconcileSettings';
 import { DEFAULT_SETTINGS } from '../../domain/types/settings';
 import { selectSettings } from '../selectors/base';
 import { recordsReplaced } from '../slices/recordsReplaced';
@@ -13,21 +14,30 @@ import { readEventContext } from './events';
 
 export type PickedBackup = { backup: Backup } | { fault: BackupFault | 'tooLarge' };
 
+/** `damagedCount` is the number of unreadable events that the shared file leaves out. */
+export type ExportResult = { damagedCount: number } | { isTooLarge: true };
+
 /** Deletes every record but the entitlement. On a rejection nothing has changed. */
 export function resetProgress(): AppThunk<Promise<void>> {
-  return async (dispatch, _, { database, services }) => {
-    const progress = await database.replaceRecords(null, []);
+  return (dispatch, _, { database, services }) => {
     const settings = { ...DEFAULT_SETTINGS, locale: services.getDeviceLocale() };
-    dispatch(recordsReplaced({ isOnboarded: false, settings, progress }));
+    return database.replaceRecords(null, [], progress =>
+      dispatch(recordsReplaced({ isOnboarded: false, settings, progress })),
+    );
   };
 }
 
-/** Shares a backup file. `damagedCount` is the number of unreadable events that it left out. */
-export function exportBackup(): AppThunk<Promise<{ damagedCount: number }>> {
+/** Shares a backup file, unless `pickBackup` would refuse it for its size. */
+export function exportBackup(): AppThunk<Promise<ExportResult>> {
   return async (dispatch, getState, { database, services }) => {
     const { at: exportedAt, date } = dispatch(readEventContext());
+    const settings = selectSettings(getState());
     const { events, damagedCount } = await database.readEvents(getState().progress.eventCount);
-    const text = serializeBackup({ exportedAt, settings: selectSettings(getState()), events });
+    if (events.length === 0 && damagedCount > 0) {
+      throw new Error(`All ${damagedCount} events of the log are unreadable`);
+    }
+    const text = serializeBackup({ exportedAt, settings, events });
+    if (new TextEncoder().encode(text).length > MAX_BACKUP_BYTES) return { isTooLarge: true };
     await services.backupFiles.shareFile(`subcool-608-${date}.json`, text);
     return { damagedCount };
   };
@@ -44,9 +54,10 @@ export function pickBackup(): AppThunk<Promise<PickedBackup | null>> {
 }
 
 /** Replaces progress and settings with those of `backup`. On a rejection nothing has changed. */
-export function restoreBackup({ settings, events }: Backup): AppThunk<Promise<void>> {
-  return async (dispatch, _, { database }) => {
-    const progress = await database.replaceRecords(settings, events);
-    dispatch(recordsReplaced({ isOnboarded: true, settings, progress }));
-  };
+export function restoreBackup(backup: Backup): AppThunk<Promise<void>> {
+  return (dispatch, _, { database }) =>
+    database.replaceRecords(backup.settings, backup.events, progress => {
+      const settings = reconcileSettings(backup.settings, progress);
+      dispatch(recordsReplaced({ isOnboarded: true, settings, progress }));
+    });
 }
