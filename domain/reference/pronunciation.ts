@@ -40,7 +40,10 @@ const ACRONYM_WORDS: Record<string, string> = {
 };
 
 const REPLACEMENTS: [RegExp, string][] = [
-  [/\b60([89])\b(?![,.]\d)/g, 'six oh $1'],
+  [/\b608\b/g, 'six oh eight'],
+  [/\b609\b/g, 'six oh nine'],
+  [/-4BA(?=\d)/g, ' 4 BA '],
+  [/-4BA\b/g, ' 4 BA'],
   [/\bIII\b/g, 'three'],
   [/\bII\b/g, 'two'],
   [/\b([Tt]ypes?|[Cc]lass) I\b/g, '$1 one'],

@@ -29,8 +29,8 @@ function extractFields(item: SearchItem): IndexedFields & { answer?: string } {
   switch (item.kind) {
     case 'term': {
       const { id, term, aliases, definition } = item.term;
-      const title = [joinLanguages(term), ...aliases].join(' ');
-      return { id, title, body: joinLanguages(definition) };
+      const body = [...aliases, joinLanguages(definition)].join(' ');
+      return { id, title: joinLanguages(term), body };
     }
     case 'lesson': {
       const { id, title, cards } = item.lesson;

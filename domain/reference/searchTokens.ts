@@ -5,7 +5,12 @@ export function tokenizeQuery(text: string): string[] {
     .replace(/[\u0300-\u036f]/g, '')
     .toLowerCase()
     .replace(/\br[\s\u2010-\u2015−-]+(?=\d)/g, 'r')
-    .replace(/(\d),(?=\d{3}\b)/g, '$1');
+    .replace(/(\d),(?=\d{3}\b)/g, '$1')
+    .replace(/(\d)(lb|oz|psi|mm|in)/g, '$1 $2')
+    .replace(
+      /\b(type|tipo) ([123])\b/g,
+      (_, word, digit) => `${word} ${'i'.repeat(Number(digit))}`,
+    );
   return normalizedText.match(/\d+\.\d+|[a-z0-9]+/g) ?? [];
 }
 
@@ -13,6 +18,13 @@ export function tokenizeQuery(text: string): string[] {
 export function tokenizeDocument(text: string): string[] {
   return tokenizeQuery(text).flatMap(token =>
     /^r\d/.test(token) ? [token, token.slice(1)] : token,
+  );
+}
+
+/** Returns `token` with each pair of adjacent characters swapped in turn. */
+export function listTranspositions(token: string): string[] {
+  return [...token.slice(1)].map(
+    (character, index) => token.slice(0, index) + character + token[index] + token.slice(index + 2),
   );
 }
 

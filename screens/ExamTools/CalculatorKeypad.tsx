@@ -68,7 +68,10 @@ export function CalculatorKeypad({ onPress }: Props): ReactElement {
         {key === '⌫' ? (
           <Icon icon={DeleteIcon} size={22} />
         ) : (
-          <AppText variant="number" tone={key === '=' ? 'onPrimary' : accent}>
+          <AppText
+            variant={name && key !== 'C' ? 'largeTitle' : 'number'}
+            tone={key === '=' ? 'onPrimary' : accent}
+          >
             {key}
           </AppText>
         )}

@@ -1,20 +1,25 @@
 import DiffIcon from 'lucide-react-native/icons/diff';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { formatReading } from './chartFormatting';
 import type { ChartInput } from './toolState';
 import { ChoicePills } from '../../components/ChoicePills';
 import { RoundButton } from '../../components/RoundButton';
 import { TextField } from '../../components/TextField';
+import { spacing } from '../../consts/layout';
 import { toggleSign } from '../../domain/reference/readingInput';
 import { READING_UNITS } from '../../domain/reference/readings';
 import type { Lookup } from '../../domain/reference/saturation';
+import { useLayout } from '../../hooks/useLayout';
 
 type Props = { input: ChartInput; lookup: Lookup; onChange: (input: ChartInput) => void };
 
 export function LookupField({ input, lookup, onChange }: Props): ReactElement {
   const { t } = useTranslation();
+  const { isShort, hasLargeText } = useLayout();
+  const isInline = isShort && !hasLargeText;
 
   function getErrorMessage(): string | undefined {
     if (lookup.status === 'found' || lookup.status === 'incomplete') return undefined;
@@ -35,22 +40,35 @@ export function LookupField({ input, lookup, onChange }: Props): ReactElement {
     />
   );
   return (
-    <>
-      <ChoicePills
-        label={t('reference.chart.inputUnit')}
-        choices={READING_UNITS.map(value => ({ value, label: t(`reference.chart.unit.${value}`) }))}
-        value={input.unit}
-        onChange={unit => onChange({ ...input, unit })}
-      />
-      <TextField
-        label={t(`reference.chart.field.${input.unit}`)}
-        value={input.text}
-        onChangeText={text => onChange({ ...input, text })}
-        inputMode="decimal"
-        returnKeyType="done"
-        errorMessage={getErrorMessage()}
-        rightIcon={signButton}
-      />
-    </>
+    <View style={[styles.controls, isInline && styles.row]}>
+      <View style={isInline && styles.cell}>
+        <ChoicePills
+          label={t('reference.chart.inputUnit')}
+          choices={READING_UNITS.map(value => ({
+            value,
+            label: t(`reference.chart.unit.${value}`),
+          }))}
+          value={input.unit}
+          onChange={unit => onChange({ ...input, unit })}
+        />
+      </View>
+      <View style={isInline && styles.cell}>
+        <TextField
+          label={t(`reference.chart.field.${input.unit}`)}
+          value={input.text}
+          onChangeText={text => onChange({ ...input, text })}
+          inputMode="decimal"
+          returnKeyType="done"
+          errorMessage={getErrorMessage()}
+          rightIcon={signButton}
+        />
+      </View>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  cell: { flex: 1 },
+  controls: { gap: spacing.md },
+  row: { alignItems: 'flex-end', flexDirection: 'row' },
+});

@@ -70,7 +70,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     borderRadius: spacing.sm,
     flexDirection: 'row',
-    gap: spacing.xs,
+    gap: spacing.md,
     padding: spacing.sm,
   },
   temperature: { flex: 2 },

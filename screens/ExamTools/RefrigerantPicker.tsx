@@ -82,7 +82,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     justifyContent: 'center',
     minHeight: MIN_TOUCH_SIZE,
-    minWidth: '22%',
+    minWidth: '30%',
     paddingHorizontal: spacing.sm,
   },
 });

@@ -35,11 +35,7 @@ export function LessonPage({ markdown, isCurrent }: Props): ReactElement {
         {figureId !== undefined && !isTwoPane && <LessonFigure figureId={figureId} />}
         <LessonMarkdown text={trailingText} />
       </Card>
-      {isCurrent && (
-        <Row wrap>
-          <TermLinks text={`${heading} ${leadingText} ${trailingText}`} />
-        </Row>
-      )}
+      {isCurrent && <TermLinks text={`${heading} ${leadingText} ${trailingText}`} maxCount={4} />}
     </ScrollBody>
   );
 }

@@ -2,6 +2,7 @@ import CircleCheckIcon from 'lucide-react-native/icons/circle-check';
 import CircleXIcon from 'lucide-react-native/icons/circle-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { CitationLink } from './CitationLink';
 import { LessonLink } from './LessonLink';
@@ -53,14 +54,16 @@ export function AnswerFeedback({
           {rationale}
         </AppText>
       )}
-      <Row wrap>
-        <CitationLink citation={question.citation} />
-        {question.relatedRule !== undefined && (
-          <CitationLink isRelated citation={question.relatedRule} />
-        )}
-        {hasLessonLink && <LessonLink lessonId={question.lessonId} />}
-        <TermLinks text={`${question.explanation} ${question.stem}`} />
-      </Row>
+      <View>
+        <Row wrap>
+          <CitationLink citation={question.citation} />
+          {question.relatedRule !== undefined && (
+            <CitationLink isRelated citation={question.relatedRule} />
+          )}
+          {hasLessonLink && <LessonLink lessonId={question.lessonId} />}
+        </Row>
+        <TermLinks text={`${question.explanation} ${question.stem}`} maxCount={2} />
+      </View>
     </Stack>
   );
 }

@@ -42,7 +42,11 @@ export function ReferenceScreen({ route, navigation, state, onChange }: Props): 
         <ScrollBody pane={isTwoPane ? 'left' : undefined}>
           <PageList
             selectedId={isTwoPane ? shownId : undefined}
-            onSelect={pageId => navigation.setParams({ pageId })}
+            onSelect={pageId =>
+              isTwoPane
+                ? navigation.setParams({ pageId })
+                : navigation.navigate('ReferencePage', { pageId })
+            }
           />
         </ScrollBody>
         {isTwoPane && (

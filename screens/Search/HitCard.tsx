@@ -70,9 +70,14 @@ export function HitCard({ hit, onPress }: Props): ReactElement {
         <IconDisc icon={icon} accent={accent} size={38} />
         <View style={styles.heading}>
           <AppText variant="smallStrong" tone={accent}>
-            {topic === undefined ? kind : t('common.pair', { first: kind, second: topic })}
+            {kind}
           </AppText>
           <AppText>{title}</AppText>
+          {topic !== undefined && (
+            <AppText variant="small" tone="secondary">
+              {topic}
+            </AppText>
+          )}
         </View>
         {onPress && <Icon icon={trailingIcon} tone="secondary" size={18} />}
       </Row>

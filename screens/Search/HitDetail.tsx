@@ -2,12 +2,18 @@ import type { ReactElement } from 'react';
 
 import type { SearchHit } from './searchIndex';
 import { AppText } from '../../components/AppText';
+import { parseLessonCard } from '../../domain/lessonCards';
 import { extractPassages } from '../../domain/reference/plainText';
 import { findBestPassage } from '../../domain/reference/searchTokens';
 import { useAppSelector } from '../../store/hooks';
 import { selectLocale } from '../../store/selectors/base';
 import { KeyNumberValue } from '../Reference/KeyNumberValue';
 import { RuleComparison } from '../Reference/RuleComparison';
+
+function extractBodyPassages(markdown: string): string[] {
+  const { leadingText, trailingText } = parseLessonCard(markdown);
+  return [leadingText, trailingText].flatMap(extractPassages);
+}
 
 function Snippet({ text }: { text: string | undefined }): ReactElement | null {
   if (text === undefined) return null;
@@ -25,7 +31,9 @@ export function HitDetail({ hit: { item, tokens } }: { hit: SearchHit }): ReactE
     case 'term':
       return <Snippet text={item.term.definition[locale]} />;
     case 'lesson':
-      return <Snippet text={findBestPassage(item.lesson.cards.flatMap(extractPassages), tokens)} />;
+      return (
+        <Snippet text={findBestPassage(item.lesson.cards.flatMap(extractBodyPassages), tokens)} />
+      );
     case 'keyNumber':
       return <KeyNumberValue keyNumber={item.keyNumber} />;
     case 'ruleChange':

@@ -17,7 +17,9 @@ import { useAppSelector } from '../../store/hooks';
 
 export function SearchScreen({ navigation }: ScreenProps<'Search'>): ReactElement {
   const { t } = useTranslation();
-  const index = useAppSelector(selectSearchIndex);
+  // The first render skips the index, so that building it does not delay the screen's transition.
+  const isMounted = useDeferredValue(true, false);
+  const index = useAppSelector(state => (isMounted ? selectSearchIndex(state) : null));
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query.trim());
   const examples = Object.values(t('reference.search.examples', { returnObjects: true }));
@@ -32,7 +34,7 @@ export function SearchScreen({ navigation }: ScreenProps<'Search'>): ReactElemen
           onChange={setQuery}
         />
       </ScreenHeader>
-      {deferredQuery === '' ? (
+      {!index || deferredQuery === '' ? (
         <ScrollBody>
           <StateMessage
             icon={SearchIcon}

@@ -1,9 +1,17 @@
-import MiniSearch from 'minisearch';
+import MiniSearch, { type Query } from 'minisearch';
 
 import type { SearchDocument, SearchItem } from '../../domain/reference/searchDocuments';
-import { tokenizeDocument, tokenizeQuery } from '../../domain/reference/searchTokens';
+import {
+  listTranspositions,
+  tokenizeDocument,
+  tokenizeQuery,
+} from '../../domain/reference/searchTokens';
+
+const MIN_FUZZY_LENGTH = 4;
+const MAX_EDITS_PER_CHARACTER = 0.25;
 
 const TITLE_BOOST = 3;
+const LOCKED_BOOST = 0.4;
 /** Questions outnumber everything else, and would otherwise fill the top of the list. */
 const KIND_BOOSTS: Record<SearchItem['kind'], number> = {
   term: 3,
@@ -20,16 +28,6 @@ export type SearchHit = Pick<SearchDocument, 'id' | 'item' | 'isLocked'> & {
   tokens: string[];
 };
 
-function isWord(token: string): boolean {
-  return !/\d/.test(token);
-}
-
-/** A token with a digit gets no tolerance, because "r22" is not a misspelling of "r32". */
-function getMaxEditDistance(token: string): number {
-  if (!isWord(token) || token.length < 4) return 0;
-  return token.length < 6 ? 1 : 2;
-}
-
 export function buildSearchIndex(documents: readonly SearchDocument[]): SearchIndex {
   const index = new MiniSearch<SearchDocument>({
     fields: ['title', 'body'],
@@ -37,21 +35,36 @@ export function buildSearchIndex(documents: readonly SearchDocument[]): SearchIn
     tokenize: tokenizeDocument,
     searchOptions: {
       tokenize: tokenizeQuery,
-      combineWith: 'AND',
       boost: { title: TITLE_BOOST },
-      boostDocument: (_id, _token, fields) => KIND_BOOSTS[(fields as SearchDocument).item.kind],
+      boostDocument: (_id, _token, storedFields) => {
+        const { item, isLocked } = storedFields as SearchDocument;
+        return KIND_BOOSTS[item.kind] * (isLocked ? LOCKED_BOOST : 1);
+      },
     },
   });
   index.addAll(documents);
   return index;
 }
 
-/** Returns the hits for `query`, best first. Fuzzy matching applies only when nothing else does. */
+/** Returns the queries to try for `token`, from the strictest to the most tolerant. */
+function listTokenQueries(token: string): Query[] {
+  const prefixQuery = { queries: [token], prefix: true };
+  // "r22" is not a misspelling of "r32", and "r12" must not find "r123".
+  if (/\d/.test(token) || token.length < MIN_FUZZY_LENGTH) return [token, prefixQuery];
+  // Levenshtein distance counts a transposition as two edits, but it is a single typo.
+  const singleTypoQuery: Query = {
+    combineWith: 'OR',
+    queries: [{ queries: [token], fuzzy: 1 }, ...listTranspositions(token)],
+  };
+  return [prefixQuery, singleTypoQuery, { queries: [token], fuzzy: MAX_EDITS_PER_CHARACTER }];
+}
+
+/** Returns the documents that match every token of `query`, best first. */
 export function findHits(index: SearchIndex, query: string): SearchHit[] {
-  const strictResults = index.search(query, { prefix: token => isWord(token) && token.length > 1 });
-  const results =
-    strictResults.length > 0
-      ? strictResults
-      : index.search(query, { prefix: true, fuzzy: getMaxEditDistance });
-  return results.map(({ id, item, isLocked, terms }) => ({ id, item, isLocked, tokens: terms }));
+  const queries = tokenizeQuery(query).map(
+    token => listTokenQueries(token).find(candidate => index.search(candidate).length > 0) ?? token,
+  );
+  return index
+    .search({ queries, combineWith: 'AND' })
+    .map(({ id, item, isLocked, terms }) => ({ id, item, isLocked, tokens: terms }));
 }

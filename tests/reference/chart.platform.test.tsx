@@ -1,0 +1,62 @@
+import { screen } from '@testing-library/react-native';
+
+import { pressButton, pressRadio } from '../support/actions';
+import { launchApp } from '../support/launchApp';
+import {
+  getLookupResult,
+  openReferencePage,
+  selectRefrigerant,
+  typeText,
+} from '../support/referenceActions';
+
+beforeEach(async () => {
+  await launchApp();
+  await openReferencePage('P-T chart');
+});
+
+it.each([
+  ['R-22', '70', /121\.4 psig/],
+  ['R-134a', '70', /71\.1 psig/],
+  ['R-123', '40', /18\.1 in\. Hg vacuum/],
+  ['R-407C', '40', /Bubble.*80\.2 psig.*Dew.*63\.2 psig/],
+])('shows the pressure of %s at %s °F', async (refrigerantId, text, expectedText) => {
+  await selectRefrigerant(refrigerantId);
+  await typeText('Temperature (°F)', text);
+
+  expect(getLookupResult()).toHaveTextContent(expectedText);
+});
+
+it('shows the temperature of a pressure', async () => {
+  await pressRadio('psig');
+  await typeText('Pressure (psig)', ' 121,4 ');
+
+  expect(getLookupResult()).toHaveTextContent(/70 °F/);
+});
+
+it('marks the looked-up point on the curve', async () => {
+  await typeText('Temperature (°F)', '70');
+
+  expect(screen.getByTestId('lookup-marker')).toBeOnTheScreen();
+});
+
+it('enters a negative value with the sign button', async () => {
+  await typeText('Temperature (°F)', '10');
+  await pressButton('Change sign');
+
+  expect(getLookupResult()).toHaveTextContent(/16\.5 psig/);
+});
+
+it.each([
+  ['200', 'The R-22 chart runs from −40 °F to 150 °F.'],
+  ['1,000', /^Write thousands without a comma/],
+  ['hot', /^Enter a number/],
+])('explains why %j has no result', async (text, expectedMessage) => {
+  await typeText('Temperature (°F)', text);
+
+  expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+});
+
+it('is labelled as a study aid calculated with CoolProp', () => {
+  expect(screen.getByText('Study aid only')).toBeOnTheScreen();
+  expect(screen.getByText(/CoolProp/)).toBeOnTheScreen();
+});

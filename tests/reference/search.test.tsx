@@ -1,0 +1,90 @@
+import { screen } from '@testing-library/react-native';
+
+import {
+  answerQuestions,
+  pressButton,
+  pressTab,
+  queryButton,
+  queryHeading,
+  queryPaywall,
+} from '../support/actions';
+import { WRONG_OPTION } from '../support/fixturePack';
+import { launchApp, launchPaidApp } from '../support/launchApp';
+import { openReferencePage, typeText } from '../support/referenceActions';
+
+async function submitQuery(query: string) {
+  await openReferencePage('Search');
+  await typeText('Word, number or refrigerant', query);
+}
+
+it('opens from Learn', async () => {
+  await launchApp();
+  await pressTab('Learn');
+  await pressButton('Search');
+
+  expect(queryHeading('Look anything up')).toBeOnTheScreen();
+});
+
+it('opens a glossary result in both languages', async () => {
+  await launchApp();
+  await submitQuery('evacuacion');
+  await pressButton(/^Glossary: Evacuation/);
+
+  expect(screen.getByText('Hacer vacío.')).toBeOnTheScreen();
+});
+
+describe.each([
+  ['key number', 'venting', /July 1, 1992/],
+  ['rule change', 'comfort', /The trigger is 10%/],
+  ['lesson', 'core beta 2 second', /Second text/],
+])('a paid %s', (_kind, query, contentPattern) => {
+  it('shows its content on the paid tier', async () => {
+    await launchPaidApp();
+    await submitQuery(query);
+
+    expect(screen.getByText(contentPattern)).toBeOnTheScreen();
+  });
+
+  it('offers the Paywall in place of its content on the free tier', async () => {
+    await launchApp();
+    await submitQuery(query);
+    expect(screen.queryByText(contentPattern)).toBeNull();
+
+    await pressButton(/, locked$/);
+    expect(queryPaywall()).toBeOnTheScreen();
+  });
+});
+
+it('opens the Paywall for a locked question', async () => {
+  await launchApp();
+  await submitQuery('core alpha q20');
+  await pressButton('Question: Stem of core-alpha-q20?, locked');
+
+  expect(queryPaywall()).toBeOnTheScreen();
+});
+
+it('records the answer to an open question as practice', async () => {
+  await launchApp();
+  await submitQuery('core alpha q3');
+  await pressButton('Question: Stem of core-alpha-q3?');
+  await answerQuestions(1, WRONG_OPTION);
+  await pressButton('Back');
+  await pressTab('Home');
+
+  expect(queryButton('Weak Spots, 1 waiting')).toBeOnTheScreen();
+});
+
+it('filters the results by kind', async () => {
+  await launchPaidApp();
+  await submitQuery('core beta');
+  await pressTab('Lessons');
+
+  expect(screen.getByText('2 results')).toBeOnTheScreen();
+});
+
+it.each(['rupture', 't3 alpha', 'comfort'])('leaves out %j, of a hidden section', async query => {
+  await launchPaidApp({ settings: { target: 't1' } });
+  await submitQuery(query);
+
+  expect(queryHeading('Nothing found')).toBeOnTheScreen();
+});
