@@ -11,6 +11,12 @@ export const TEST_START_TIME = new Date(2027, 2, 10, 12);
 
 export const LIFETIME_ENTITLEMENT: Entitlement = { ...FREE_ENTITLEMENT, tier: 'lifetime' };
 
+/** A monthly plan that expires `expiresInMs` after TEST_START_TIME, or before it when negative. */
+export function buildMonthlyEntitlement(expiresInMs: number): Entitlement {
+  const expiresAt = new Date(TEST_START_TIME.getTime() + expiresInMs).toISOString();
+  return { ...FREE_ENTITLEMENT, tier: 'monthly', expiresAt };
+}
+
 export type TestSetup = {
   /** Null for a fresh install. */
   settings?: Partial<Settings> | null;

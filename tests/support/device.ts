@@ -1,4 +1,5 @@
 import { act } from '@testing-library/react-native';
+import { addDays } from 'date-fns/addDays';
 import { AppState, type AppStateStatus, Dimensions } from 'react-native';
 
 const appStateListeners = new Set<(state: AppStateStatus) => void>();
@@ -18,4 +19,13 @@ export async function advanceTime(durationMs: number) {
 
 export async function resizeWindow(width: number, height: number, fontScale = 1) {
   await act(() => Dimensions.set({ window: { width, height, scale: 2, fontScale } }));
+}
+
+export const rotateToLandscape = () => resizeWindow(844, 390);
+
+/** Returns to the app `dayCount` days later. Timers do not run while it is in the background. */
+export async function returnAfterDays(dayCount: number) {
+  await setAppState('background');
+  jest.setSystemTime(addDays(Date.now(), dayCount));
+  await setAppState('active');
 }

@@ -1,11 +1,18 @@
 import { render, screen } from '@testing-library/react-native';
 
-import { createTestServices, TEST_START_TIME, type TestSetup } from './createTestServices';
+import {
+  createTestServices,
+  LIFETIME_ENTITLEMENT,
+  TEST_START_TIME,
+  type TestSetup,
+} from './createTestServices';
 import { advanceTime, resizeWindow } from './device';
 import { fixturePack } from './fixturePack';
 import { App } from '../../App';
 import type { ContentPack } from '../../content/ContentPack';
 import type { Services } from '../../services/Services';
+
+type LaunchSetup = TestSetup & { contentPack?: ContentPack };
 
 /** Mounts App on the storage that `services` already holds. */
 export async function renderApp(services: Services, contentPack: ContentPack = fixturePack) {
@@ -14,15 +21,16 @@ export async function renderApp(services: Services, contentPack: ContentPack = f
 }
 
 /** Starts the real App on fake timers at TEST_START_TIME, and returns its services. */
-export async function launchApp({
-  contentPack,
-  ...setup
-}: TestSetup & { contentPack?: ContentPack } = {}) {
+export async function launchApp({ contentPack, ...setup }: LaunchSetup = {}) {
   jest.useFakeTimers({ now: TEST_START_TIME });
   await resizeWindow(390, 844);
   const services = await createTestServices(setup);
   await renderApp(services, contentPack);
   return services;
+}
+
+export function launchPaidApp(setup: LaunchSetup = {}) {
+  return launchApp({ entitlement: LIFETIME_ENTITLEMENT, ...setup });
 }
 
 /** Force-quits the app and starts a second App on the same storage. */

@@ -1,0 +1,34 @@
+import { screen } from '@testing-library/react-native';
+
+import { pressButton, pressRadio, queryButton } from '../support/actions';
+import { launchApp, relaunchApp } from '../support/launchApp';
+
+it('shows readiness meters for Core and Type II only after onboarding with Type II', async () => {
+  await launchApp({ settings: null });
+
+  await pressRadio(/^Type II(?!I)/);
+  await pressButton('Start studying');
+
+  const gauges = screen.getAllByRole('button', { name: / readiness: / });
+  expect(gauges).toHaveLength(2);
+  expect(gauges[0]).toHaveAccessibleName(/^Core readiness/);
+  expect(gauges[1]).toHaveAccessibleName(/^Type II readiness/);
+});
+
+it('shows onboarding on the first launch only', async () => {
+  const services = await launchApp({ settings: null });
+  await pressRadio('40');
+  await pressButton('Start studying');
+
+  await relaunchApp(services);
+
+  expect(queryButton('Start studying')).toBeNull();
+  expect(screen.getByText('0 of 40')).toBeOnTheScreen();
+});
+
+it('defaults to Spanish on a Spanish device and says that the content stays English', async () => {
+  await launchApp({ settings: null, services: { getDeviceLocale: () => 'es' } });
+
+  expect(screen.getByRole('radio', { name: 'Español' })).toBeChecked();
+  expect(screen.getByText(/solo en inglés/)).toBeOnTheScreen();
+});
