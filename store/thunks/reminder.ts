@@ -1,4 +1,5 @@
 import type { ReminderPermission } from '../../services/reminders/ReminderService';
+import { selectSettings } from '../selectors/base';
 import { reminderPermissionRead } from '../slices/deviceSlice';
 import { settingsChanged } from '../slices/settingsSlice';
 import type { AppThunk } from '../types';
@@ -17,7 +18,7 @@ export function readReminderPermission(): AppThunk<Promise<void>> {
 
 /** Asks for the permission and, when it is granted, turns the reminder on. */
 export function enableReminder(channelName: string): AppThunk<Promise<void>> {
-  return async (dispatch, _, { services }) => {
+  return async (dispatch, getState, { services }) => {
     const permission = await services.reminders
       .requestPermission(channelName)
       .catch((error: unknown): ReminderPermission => {
@@ -25,7 +26,8 @@ export function enableReminder(channelName: string): AppThunk<Promise<void>> {
         return 'denied';
       });
     dispatch(reminderPermissionRead(permission));
-    if (permission === 'granted')
+    if (permission === 'granted' && selectSettings(getState()).reminderTime === null) {
       dispatch(settingsChanged({ reminderTime: DEFAULT_REMINDER_TIME }));
+    }
   };
 }
