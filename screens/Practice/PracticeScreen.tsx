@@ -21,9 +21,10 @@ import type { SectionId } from '../../domain/types/content';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useSectionSelection } from '../../hooks/useSectionSelection';
 import { useAppSelector } from '../../store/hooks';
-import { selectIsPaid, selectOpenQuestions } from '../../store/selectors/access';
+import { selectIsPaid } from '../../store/selectors/access';
 import { selectQuestionStats, selectVisibleQuestions } from '../../store/selectors/base';
 import { selectUnitCoverage } from '../../store/selectors/coach';
+import { getPracticePool } from '../../store/thunks/rounds';
 
 export function PracticeScreen(): ReactElement {
   const { t } = useTranslation();
@@ -34,7 +35,6 @@ export function PracticeScreen(): ReactElement {
     ({ unit }) => unit.sectionId === sectionId,
   );
   const visibleQuestions = useAppSelector(selectVisibleQuestions);
-  const openQuestions = useAppSelector(selectOpenQuestions);
   const stats = useAppSelector(selectQuestionStats);
   const isPaid = useAppSelector(selectIsPaid);
   const [unitIdsBySection, setUnitIdsBySection] = useState<Partial<Record<SectionId, string[]>>>(
@@ -43,7 +43,7 @@ export function PracticeScreen(): ReactElement {
   const [bookmarkedOnly, setBookmarkedOnly] = useState(false);
 
   const filter = { sectionId, unitIds: unitIdsBySection[sectionId] ?? [], bookmarkedOnly };
-  const openCount = filterPracticePool(openQuestions, filter, stats).length;
+  const openCount = useAppSelector(state => getPracticePool(state, filter).length);
   const isLocked =
     openCount === 0 && filterPracticePool(visibleQuestions, filter, stats).length > 0;
   const bookmarkCount = filterPracticePool(

@@ -3,17 +3,20 @@ import { drawPracticeRound, ROUND_SIZE } from '../../domain/questionQueues';
 import type { Question } from '../../domain/types/content';
 import { selectIsPaid, selectOpenQuestions } from '../selectors/access';
 import { selectReviewQueue } from '../selectors/queues';
-import type { AppThunk } from '../types';
+import type { AppThunk, RootState } from '../types';
 
-/** Draws a Practice round. On the free tier it continues the current pass over the free questions. */
+/** The questions that a round draws from. On the free tier that is the rest of the current pass. */
+export function getPracticePool(state: RootState, filter: PracticeFilter): Question[] {
+  const { questionStats, freePassQuestionIds } = state.progress;
+  const pool = filterPracticePool(selectOpenQuestions(state), filter, questionStats);
+  const restOfPass = pool.filter(question => !freePassQuestionIds.includes(question.id));
+  return !selectIsPaid(state) && restOfPass.length > 0 ? restOfPass : pool;
+}
+
 export function drawPracticeQuestions(filter: PracticeFilter): AppThunk<Question[]> {
   return (_, getState, { services }) => {
-    const state = getState();
-    const { questionStats, freePassQuestionIds } = state.progress;
-    const pool = filterPracticePool(selectOpenQuestions(state), filter, questionStats);
-    const restOfPass = pool.filter(question => !freePassQuestionIds.includes(question.id));
-    const continuesPass = !selectIsPaid(state) && restOfPass.length > 0;
-    return drawPracticeRound(continuesPass ? restOfPass : pool, questionStats, services.random);
+    const pool = getPracticePool(getState(), filter);
+    return drawPracticeRound(pool, getState().progress.questionStats, services.random);
   };
 }
 
