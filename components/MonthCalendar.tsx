@@ -3,7 +3,7 @@ import { parseISO } from 'date-fns/parseISO';
 import { setDay } from 'date-fns/setDay';
 import ChevronLeftIcon from 'lucide-react-native/icons/chevron-left';
 import ChevronRightIcon from 'lucide-react-native/icons/chevron-right';
-import { createContext, type ReactElement, useContext, useState } from 'react';
+import { createContext, type ReactElement, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Calendar, type DateData } from 'react-native-calendars';
@@ -40,13 +40,23 @@ function WeekdayRow(): ReactElement {
   );
 }
 
-type Props = { initialDate: LocalDate; renderDay: DayRenderer };
+export type MonthSelection = {
+  /** The months from `initialDate` to the month that is shown. */
+  monthOffset: number;
+  onMonthOffsetChange: (monthOffset: number) => void;
+};
+
+type Props = MonthSelection & { initialDate: LocalDate; renderDay: DayRenderer };
 
 /** A themed month view with labels in the interface language. */
-export function MonthCalendar({ initialDate, renderDay }: Props): ReactElement {
+export function MonthCalendar({
+  initialDate,
+  monthOffset,
+  onMonthOffsetChange,
+  renderDay,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const { card } = usePalette();
-  const [monthOffset, setMonthOffset] = useState(0);
   const month = addMonths(parseISO(initialDate), monthOffset);
 
   return (
@@ -55,7 +65,7 @@ export function MonthCalendar({ initialDate, renderDay }: Props): ReactElement {
         <RoundButton
           icon={ChevronLeftIcon}
           label={t('common.previousMonth')}
-          onPress={() => setMonthOffset(monthOffset - 1)}
+          onPress={() => onMonthOffsetChange(monthOffset - 1)}
         />
         <AppText variant="heading" centered aria-live="polite">
           {t('common.month', { date: month })}
@@ -63,7 +73,7 @@ export function MonthCalendar({ initialDate, renderDay }: Props): ReactElement {
         <RoundButton
           icon={ChevronRightIcon}
           label={t('common.nextMonth')}
-          onPress={() => setMonthOffset(monthOffset + 1)}
+          onPress={() => onMonthOffsetChange(monthOffset + 1)}
         />
       </Row>
       <DayRendererContext value={renderDay}>

@@ -1,6 +1,6 @@
 import BanIcon from 'lucide-react-native/icons/ban';
 import PlayIcon from 'lucide-react-native/icons/play';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MockRules } from './MockRules';
@@ -25,8 +25,14 @@ import { selectAccessContext } from '../../store/selectors/access';
 import { selectCatalog } from '../../store/selectors/base';
 import { selectVisibleActiveMocks } from '../../store/selectors/mocks';
 
+type Props = {
+  examId: MockExamId;
+  isDialogOpen: boolean;
+  onDialogOpenChange: (isOpen: boolean) => void;
+};
+
 /** One exam. Tapping it opens the rules before a start, or the choice to resume or start over. */
-export function MockExamRow({ examId }: { examId: MockExamId }): ReactElement {
+export function MockExamRow({ examId, isDialogOpen, onDialogOpenChange }: Props): ReactElement {
   const { t } = useTranslation();
   const { openMock, openNewMock } = useStudyNavigation();
   const access = useAppSelector(selectAccessContext);
@@ -34,7 +40,6 @@ export function MockExamRow({ examId }: { examId: MockExamId }): ReactElement {
   const attempt = useAppSelector(selectVisibleActiveMocks).find(
     mock => getMockExamId(mock) === examId,
   );
-  const [isDialogOpen, setIsDialogOpen] = useState(false);
 
   const title = t(`mock.title.${examId}`);
   const total = getMockSectionIds(examId).length * MOCK_SECTION_SIZE;
@@ -68,7 +73,7 @@ export function MockExamRow({ examId }: { examId: MockExamId }): ReactElement {
   }
 
   function closeAndOpen(open: (examId: MockExamId) => void): void {
-    setIsDialogOpen(false);
+    onDialogOpenChange(false);
     open(examId);
   }
 
@@ -92,10 +97,10 @@ export function MockExamRow({ examId }: { examId: MockExamId }): ReactElement {
       <ListRow
         title={title}
         {...getRowProps()}
-        onPress={() => (canStart ? setIsDialogOpen(true) : openMock(examId))}
+        onPress={() => (canStart ? onDialogOpenChange(true) : openMock(examId))}
       />
       {isDialogOpen && (
-        <Dialog isSheet title={title} footer={footer} onClose={() => setIsDialogOpen(false)}>
+        <Dialog isSheet title={title} footer={footer} onClose={() => onDialogOpenChange(false)}>
           {attempt ? (
             <AppText>{t('mock.startOverWarning')}</AppText>
           ) : (

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ReadinessTrend } from './ReadinessTrend';
@@ -33,6 +33,8 @@ export function ProgressScreen(): ReactElement {
   const { level, xp, bestStreak } = useAppSelector(selectProfile);
   const streak = useAppSelector(selectCurrentStreak);
   const studiedDayCount = useAppSelector(state => state.progress.dayLogs.length);
+  // Held here because the calendar remounts when a layout change moves it to another pane.
+  const [monthOffset, setMonthOffset] = useState(0);
 
   const unitAccuracy = (
     <TitledSection title={t('progress.unitAccuracy', { section: t(`common.exam.${sectionId}`) })}>
@@ -60,7 +62,7 @@ export function ProgressScreen(): ReactElement {
             { label: t('progress.daysStudied'), value: String(studiedDayCount) },
           ]}
         />
-        <StreakCalendar />
+        <StreakCalendar monthOffset={monthOffset} onMonthOffsetChange={setMonthOffset} />
         <Card>
           <LevelBar level={level} xp={xp} />
           <AppText variant="caption" tone="secondary">

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { CalendarDay } from '../../components/CalendarDay';
 import { Card } from '../../components/Card';
-import { MonthCalendar } from '../../components/MonthCalendar';
+import { MonthCalendar, type MonthSelection } from '../../components/MonthCalendar';
 import { Row } from '../../components/Stack';
 import { radii } from '../../consts/layout';
 import type { LocalDate } from '../../domain/localDate';
@@ -26,7 +26,7 @@ function LegendEntry({ color, label }: { color: string; label: string }): ReactE
   );
 }
 
-export function StreakCalendar(): ReactElement {
+export function StreakCalendar(monthSelection: MonthSelection): ReactElement {
   const { t } = useTranslation();
   const { orange } = usePalette().accents;
   const today = useAppSelector(selectToday);
@@ -52,7 +52,7 @@ export function StreakCalendar(): ReactElement {
 
   return (
     <Card>
-      <MonthCalendar initialDate={today} renderDay={renderDay} />
+      <MonthCalendar {...monthSelection} initialDate={today} renderDay={renderDay} />
       <Row gap="lg" wrap>
         <LegendEntry color={orange.tint} label={t('progress.calendar.studied')} />
         <LegendEntry color={orange.text} label={t('home.goalMet')} />

@@ -1,5 +1,5 @@
 import { parseISO } from 'date-fns/parseISO';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -20,6 +20,7 @@ export function ExamDateSheet({ onClose }: { onClose: () => void }): ReactElemen
   const dispatch = useAppDispatch();
   const today = useAppSelector(selectToday);
   const { examDate } = useAppSelector(selectSettings);
+  const [monthOffset, setMonthOffset] = useState(0);
 
   function saveExamDate(date: LocalDate | null): void {
     dispatch(settingsChanged({ examDate: date }));
@@ -55,6 +56,8 @@ export function ExamDateSheet({ onClose }: { onClose: () => void }): ReactElemen
     <Dialog isSheet title={t('coach.examDate.title')} footer={footer} onClose={onClose}>
       <AppText tone="secondary">{t('coach.examDate.hint')}</AppText>
       <MonthCalendar
+        monthOffset={monthOffset}
+        onMonthOffsetChange={setMonthOffset}
         initialDate={examDate !== null && examDate > today ? examDate : today}
         renderDay={renderDay}
       />
