@@ -18,9 +18,11 @@ import { selectActiveTier } from '../../store/selectors/access';
 export function PaywallScreen({ route, navigation }: ScreenProps<'Paywall'>): ReactElement {
   const { t } = useTranslation();
   const activeTier = useAppSelector(selectActiveTier);
-  const [initialTier] = useState(activeTier);
+  // A plan can lapse while this screen is open.
+  const [hasBeenFree, setHasBeenFree] = useState(false);
+  if (activeTier === 'free' && !hasBeenFree) setHasBeenFree(true);
   const lesson = route.params?.lesson;
-  const hasUnlocked = initialTier === 'free' && activeTier !== 'free';
+  const hasUnlocked = hasBeenFree && activeTier !== 'free';
 
   useFocusEffect(
     useCallback(() => {
@@ -31,7 +33,7 @@ export function PaywallScreen({ route, navigation }: ScreenProps<'Paywall'>): Re
   );
 
   // A subscriber who buys Lifetime stays here, to be told that Monthly needs cancelling.
-  const shownTier = hasUnlocked ? initialTier : activeTier;
+  const shownTier = hasUnlocked ? 'free' : activeTier;
   return (
     <Screen isColumn>
       <ScreenHeader title={t('common.unlockAll')} accent="green" onClose={navigation.goBack} />

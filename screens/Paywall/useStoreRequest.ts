@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
 import type {
   ProductId,
@@ -25,23 +25,32 @@ type StoreRequestControls = {
 export function useStoreRequest(): StoreRequestControls {
   const dispatch = useAppDispatch();
   const [request, setRequest] = useState<StoreRequest | null>(null);
+  // The second tap of a double tap can arrive before the button renders as busy.
+  const isWaitingRef = useRef(false);
+
+  function updateRequest(nextRequest: StoreRequest): void {
+    isWaitingRef.current = nextRequest.result.status === 'waiting';
+    setRequest(nextRequest);
+  }
 
   async function requestPurchase(productId: ProductId): Promise<void> {
+    if (isWaitingRef.current) return;
     const kind = 'purchase';
-    setRequest({ kind, result: { status: 'waiting' } });
+    updateRequest({ kind, result: { status: 'waiting' } });
     const result = await dispatch(
-      purchaseProduct(productId, () => setRequest({ kind, result: { status: 'overdue' } })),
+      purchaseProduct(productId, () => updateRequest({ kind, result: { status: 'overdue' } })),
     );
-    setRequest({ kind, result });
+    updateRequest({ kind, result });
   }
 
   async function requestRestore(): Promise<void> {
+    if (isWaitingRef.current) return;
     const kind = 'restore';
-    setRequest({ kind, result: { status: 'waiting' } });
+    updateRequest({ kind, result: { status: 'waiting' } });
     const result = await dispatch(
-      restorePurchases(() => setRequest({ kind, result: { status: 'overdue' } })),
+      restorePurchases(() => updateRequest({ kind, result: { status: 'overdue' } })),
     );
-    setRequest({ kind, result });
+    updateRequest({ kind, result });
   }
 
   const waitingKind = request?.result.status === 'waiting' ? request.kind : null;

@@ -14,9 +14,10 @@ import type { AppThunk } from '../types';
 function applyStoreAnswer(merge: typeof mergeGrant, answer: StoreAnswer): AppThunk {
   return (dispatch, getState, { services }) => {
     dispatch(clockRead(services.clock.getTimeMs()));
-    const wasPaid = selectIsPaid(getState());
+    // The cached tier, so that a renewal verified after the grace period is not an unlock.
+    const wasFree = getState().entitlement.tier === 'free';
     dispatch(entitlementChanged(merge(getState().entitlement, answer)));
-    if (!wasPaid && selectIsPaid(getState())) dispatch(milestoneReached({ kind: 'unlocked' }));
+    if (wasFree && selectIsPaid(getState())) dispatch(milestoneReached({ kind: 'unlocked' }));
   };
 }
 
