@@ -1,0 +1,184 @@
+import { screen } from '@testing-library/react-native';
+
+import { type ProgressEvent } from '../../domain/types/events';
+import {
+  answerQuestions,
+  getShownStem,
+  getStatValue,
+  pressButton,
+  pressTab,
+  queryButton,
+  queryHeading,
+} from '../support/actions';
+import { rotateToLandscape } from '../support/device';
+import { buildAnswer, buildAnswers, buildSubmittedMock } from '../support/fixtureHistory';
+import { launchPaidApp } from '../support/launchApp';
+
+/** One Core mock per entry of `correctCounts`, three days apart and ending today. */
+function buildCoreMocks(...correctCounts: number[]) {
+  return correctCounts.flatMap((correctCount, index) =>
+    buildSubmittedMock('core', [correctCount], 3 * (correctCounts.length - 1 - index)),
+  );
+}
+
+describe('Progress', () => {
+  async function openProgress(events: ProgressEvent[]) {
+    await launchPaidApp({ events });
+    await pressTab('Progress');
+  }
+
+  it('leads from an empty chart to practice in its section', async () => {
+    await openProgress(buildCoreMocks(20));
+    await pressTab('Type I');
+
+    await pressButton('Practice this section');
+
+    expect(getShownStem()).toMatch(/^Stem of t1-/);
+  });
+
+  it('gives the chart a spoken value', async () => {
+    await openProgress(buildCoreMocks(10, 20));
+
+    expect(screen.getByRole('img', { name: /^Readiness went/ })).toHaveAccessibleName(
+      'Readiness went from 40 on Mar 7 to 60 on Mar 10. Ready starts at 80.',
+    );
+  });
+
+  it('opens a result from the mock history', async () => {
+    await openProgress(buildCoreMocks(10, 20));
+
+    await pressButton(/^Core mock.*Mar 7/);
+
+    expect(screen.getByText('10/25 · 40%')).toBeOnTheScreen();
+  });
+
+  it('leads from a unit to its practice, and shows the new accuracy on return', async () => {
+    await openProgress([buildAnswer('core-beta-q1', { correct: false })]);
+
+    await pressButton(/^Unit core-beta\s?0% correct/);
+    await answerQuestions(1);
+    await pressButton('Close');
+
+    expect(queryButton(/^Unit core-beta/)).toHaveTextContent(/50% correct · 2 of 10 seen/);
+  });
+
+  it('shows the streak, the best streak and the days studied', async () => {
+    await openProgress([6, 5, 4, 1, 0].flatMap(daysAgo => buildAnswers(1, { daysAgo })));
+
+    expect(['Day streak', 'Best streak', 'Days studied'].map(getStatValue)).toEqual([
+      '2',
+      '3',
+      '5',
+    ]);
+  });
+
+  it('keeps the month of the calendar through rotation', async () => {
+    await openProgress(buildAnswers(1, { daysAgo: 10 }));
+    await pressButton('Previous month');
+
+    await rotateToLandscape();
+
+    expect(screen.getByRole('img', { name: 'February 28: 1 answer' })).toBeOnTheScreen();
+  });
+});
+
+describe('readiness', () => {
+  async function openCoreReadiness(events: ProgressEvent[]) {
+    await launchPaidApp({ events });
+    await pressButton(/^Core readiness/);
+  }
+
+  it.each([
+    [[], '0 of 100, Not enough data', /^Submit 2 mocks/],
+    [[25], '100 of 100, Not enough data', /^Submit 1 more mock/],
+    [[20, 19], '78 of 100, Not ready yet', /until the gauge reaches 80/],
+    [[20, 20], '80 of 100, Ready', /it rises as you memorize/],
+    [[25, 25, 17], '89 of 100, Ready', /you failed your latest mock/],
+    [[25, 25], '100 of 100, Ready', /this section is ready/],
+  ])('after mocks of %j reads "%s" and says why', async (scores, expectedValue, expectedAdvice) => {
+    await openCoreReadiness(buildCoreMocks(...scores));
+
+    expect(screen.getByRole('img', { name: `Core readiness: ${expectedValue}` })).toBeOnTheScreen();
+    expect(screen.getByText(expectedAdvice)).toBeOnTheScreen();
+  });
+
+  it('counts a Universal mock once for each section', async () => {
+    const events = [3, 0].flatMap(daysAgo =>
+      buildSubmittedMock('universal', [20, 20, 20, 20], daysAgo),
+    );
+
+    await launchPaidApp({ events });
+
+    expect(screen.getAllByRole('button', { name: /80 of 100, Ready$/ })).toHaveLength(4);
+  });
+
+  it('breaks the score down into mocks and recent answers', async () => {
+    await openCoreReadiness([...buildCoreMocks(10), ...buildAnswers(5)]);
+
+    expect(screen.getByText('Last 3 mocks').parent).toHaveTextContent(/40% correct/);
+    expect(screen.getByText('Last 100 answers').parent).toHaveTextContent(/50% correct/);
+    expect(screen.getByRole('img', { name: /^Core readiness: 44 of 100/ })).toBeOnTheScreen();
+  });
+
+  it('gives the estimate in words and as a range, and calls it an estimate', async () => {
+    await openCoreReadiness(buildCoreMocks(18));
+
+    expect(screen.getByText('Could go either way')).toBeOnTheScreen();
+    expect(screen.getByText(/^\d+% to \d+%$/)).toBeOnTheScreen();
+    expect(screen.getByText(/^An estimate, not a guarantee/)).toBeOnTheScreen();
+  });
+
+  it('shows how much of the section was seen and its weakest unit', async () => {
+    await openCoreReadiness(buildAnswers(4, { correct: false }));
+
+    expect(screen.getByText('4 of 30')).toBeOnTheScreen();
+    expect(queryButton(/^Unit /)).toHaveTextContent(/^Unit core-alpha/);
+  });
+
+  it('starts the missing mock as the next step', async () => {
+    await openCoreReadiness(buildCoreMocks(25));
+
+    await pressButton(/^Core mock/);
+
+    expect(screen.getByText('Question 1 of 25')).toBeOnTheScreen();
+  });
+});
+
+describe('the booking card', () => {
+  const settings = { target: 't1' } as const;
+  const typeOneMocks = [3, 0].flatMap(daysAgo => buildSubmittedMock('t1', [25], daysAgo));
+  const events = [...buildCoreMocks(25, 25), ...typeOneMocks];
+
+  it('links to the EPA list once every section of the target is ready', async () => {
+    const openUrl = jest.fn().mockResolvedValue(undefined);
+    await launchPaidApp({ settings, events, services: { openUrl } });
+
+    await pressButton('Find a test provider');
+
+    expect(openUrl).toHaveBeenCalledWith(
+      expect.stringContaining('https://www.epa.gov/section608/'),
+    );
+  });
+
+  it('shows the address when no app can open the link', async () => {
+    const openUrl = jest.fn().mockRejectedValue(new Error('No activity handles the URL'));
+    await launchPaidApp({ settings, events, services: { openUrl } });
+
+    await pressButton('Find a test provider');
+
+    expect(screen.getByText(/Visit https:\/\/www\.epa\.gov/)).toBeOnTheScreen();
+  });
+
+  it('is hidden while one section of the target is not ready', async () => {
+    await launchPaidApp({ settings, events: typeOneMocks });
+
+    expect(queryHeading('Time to book your exam')).toBeNull();
+  });
+
+  it('is hidden when every gauge reads Ready but a latest mock was failed', async () => {
+    await launchPaidApp({ settings, events: [...buildCoreMocks(25, 25, 17), ...typeOneMocks] });
+
+    expect(screen.getAllByRole('button', { name: /of 100, Ready$/ })).toHaveLength(2);
+    expect(queryHeading('Time to book your exam')).toBeNull();
+  });
+});
