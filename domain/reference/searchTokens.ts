@@ -5,6 +5,7 @@ export function tokenizeQuery(text: string): string[] {
     .replace(/[\u0300-\u036f]/g, '')
     .toLowerCase()
     .replace(/\br[\s\u2010-\u2015−-]+(?=\d)/g, 'r')
+    .replace(/\b(r\d{3}) ([a-c])$/, '$1$2')
     .replace(/(\d),(?=\d{3}\b)/g, '$1')
     .replace(/(\d)(lb|oz|psi|mm|in)/g, '$1 $2')
     .replace(

@@ -13,13 +13,17 @@ import { toggleSign } from '../../domain/reference/readingInput';
 import { READING_UNITS } from '../../domain/reference/readings';
 import type { Lookup } from '../../domain/reference/saturation';
 import { useLayout } from '../../hooks/useLayout';
+import { usePaneWidth } from '../../hooks/usePaneWidth';
+
+/** In a short window the two controls share a row, which keeps the result in view. */
+const INLINE_MIN_PANE_WIDTH = 340;
 
 type Props = { input: ChartInput; lookup: Lookup; onChange: (input: ChartInput) => void };
 
 export function LookupField({ input, lookup, onChange }: Props): ReactElement {
   const { t } = useTranslation();
   const { isShort, hasLargeText } = useLayout();
-  const isInline = isShort && !hasLargeText;
+  const isInline = usePaneWidth() >= INLINE_MIN_PANE_WIDTH && isShort && !hasLargeText;
 
   function getErrorMessage(): string | undefined {
     if (lookup.status === 'found' || lookup.status === 'incomplete') return undefined;
@@ -41,7 +45,7 @@ export function LookupField({ input, lookup, onChange }: Props): ReactElement {
   );
   return (
     <View style={[styles.controls, isInline && styles.row]}>
-      <View style={isInline && styles.cell}>
+      <View style={isInline && styles.units}>
         <ChoicePills
           label={t('reference.chart.inputUnit')}
           choices={READING_UNITS.map(value => ({
@@ -52,7 +56,7 @@ export function LookupField({ input, lookup, onChange }: Props): ReactElement {
           onChange={unit => onChange({ ...input, unit })}
         />
       </View>
-      <View style={isInline && styles.cell}>
+      <View style={isInline && styles.field}>
         <TextField
           label={t(`reference.chart.field.${input.unit}`)}
           value={input.text}
@@ -68,7 +72,8 @@ export function LookupField({ input, lookup, onChange }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  cell: { flex: 1 },
   controls: { gap: spacing.md },
-  row: { alignItems: 'flex-end', flexDirection: 'row' },
+  field: { flex: 5, paddingTop: 5 },
+  row: { flexDirection: 'row' },
+  units: { flex: 6 },
 });

@@ -62,7 +62,7 @@ export function AnswerFeedback({
           )}
           {hasLessonLink && <LessonLink lessonId={question.lessonId} />}
         </Row>
-        <TermLinks text={`${question.explanation} ${question.stem}`} maxCount={2} />
+        <TermLinks text={`${question.explanation} ${rationale ?? ''}`} maxCount={2} />
       </View>
     </Stack>
   );

@@ -1,4 +1,5 @@
 import { buildSearchIndex, findHits } from './searchIndex';
+import { bundledReference } from '../../content/bundledReference';
 import { buildSearchDocument } from '../../domain/reference/searchDocuments';
 import { buildQuestion } from '../../tests/support/fixturePack';
 
@@ -18,9 +19,12 @@ function findQuestionIds(query: string, isPaid = true): string[] {
   return findHits(buildSearchIndex(documents), query).map(({ id }) => id.replace('question:', ''));
 }
 
-it.each(['r410a', 'R 410A', 'R-410a', 'R–410A', '410a', 'r410'])('finds R-410A by %j', query => {
-  expect(findQuestionIds(query)).toEqual(['blend']);
-});
+it.each(['r410a', 'R 410A', 'R-410a', 'R–410A', 'R-410 A', '410a', 'r410'])(
+  'finds R-410A by %j',
+  query => {
+    expect(findQuestionIds(query)).toEqual(['blend']);
+  },
+);
 
 it.each([
   ['a missing accent', 'evacuacion', 'chiller'],
@@ -41,6 +45,18 @@ it.each(['r12', 'leak'])('adds no near match to the exact match of %j', query =>
 
 it.each(['r22', 'leak superheat', '?', 'constructor'])('finds nothing for %j', query => {
   expect(findQuestionIds(query)).toEqual([]);
+});
+
+it('ranks the glossary term that the query names first', () => {
+  const documents = bundledReference
+    .loadGlossary()
+    .map(term =>
+      buildSearchDocument({ kind: 'term', term }, { isPaid: false, hasStartedCoreMock: false }),
+    );
+
+  const [firstHit] = findHits(buildSearchIndex(documents), 'evacuacion');
+
+  expect(firstHit?.id).toBe('term:evacuation');
 });
 
 it('matches the explanation of an open question', () => {

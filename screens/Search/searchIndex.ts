@@ -59,12 +59,23 @@ function listTokenQueries(token: string): Query[] {
   return [prefixQuery, singleTypoQuery, { queries: [token], fuzzy: MAX_EDITS_PER_CHARACTER }];
 }
 
+function isExactTerm(item: SearchItem, tokens: string[]): boolean {
+  const names = item.kind === 'term' ? Object.values(item.term.term) : [];
+  // A name can carry a synonym in parentheses.
+  return names
+    .flatMap(name => name.split('('))
+    .some(name => tokenizeQuery(name).join() === tokens.join());
+}
+
 /** Returns the documents that match every token of `query`, best first. */
 export function findHits(index: SearchIndex, query: string): SearchHit[] {
-  const queries = tokenizeQuery(query).map(
+  const tokens = tokenizeQuery(query);
+  const queries = tokens.map(
     token => listTokenQueries(token).find(candidate => index.search(candidate).length > 0) ?? token,
   );
-  return index
+  const hits = index
     .search({ queries, combineWith: 'AND' })
     .map(({ id, item, isLocked, terms }) => ({ id, item, isLocked, tokens: terms }));
+  const exactHits = hits.filter(hit => isExactTerm(hit.item, tokens));
+  return [...new Set([...exactHits, ...hits])];
 }

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { createBillingFake } from '../../dev/billing-fake';
 import { pressButton, pressTab, queryButton, queryHeading, queryPaywall } from '../support/actions';
 import { buildMonthlyEntitlement } from '../support/createTestServices';
-import { resizeWindow, returnAfterDays, rotateToLandscape } from '../support/device';
+import { advanceTime, resizeWindow, returnAfterDays, rotateToLandscape } from '../support/device';
 import { fixtureReference, PROVIDER_LIST_URL } from '../support/fixtureReference';
 import { launchApp, launchPaidApp } from '../support/launchApp';
 import { getLookupResult, openReferencePage, typeText } from '../support/referenceActions';
@@ -86,6 +86,15 @@ describe('free pages', () => {
 
     expect(screen.getByText('Superheat')).toBeOnTheScreen();
     expect(screen.queryByText('Evacuation')).toBeNull();
+  });
+
+  it('returns to the list when the Reference tab is pressed again', async () => {
+    await launchApp();
+    await openReferencePage('Calculator');
+    await pressTab('Reference');
+    await advanceTime(100);
+
+    expect(queryHeading('Reference')).toBeOnTheScreen();
   });
 
   it('opens the provider list from Exam day', async () => {
