@@ -33,7 +33,7 @@ export function getQuarantineKey(generation: Generation, key: string): string {
 }
 
 export function isKeyOfOtherGeneration(key: string, generation: Generation): boolean {
-  return GENERATION_KEY_PATTERN.test(key) && !key.startsWith(getKeyPrefix(generation));
+  return !key.startsWith(getKeyPrefix(generation)) && GENERATION_KEY_PATTERN.test(key);
 }
 
 /** Returns one more than the highest chunk index of `generation` among `keys`. */

@@ -3,51 +3,63 @@ import type { LocalDate } from '../localDate';
 import { addPassEvidence } from '../passEvidence';
 import { RECENT_ANSWER_COUNT } from '../readiness';
 import { countDaysSinceReview, scheduleReview } from '../review';
+import type { SectionId } from '../types/content';
 import type { EventOfType } from '../types/events';
-import type { Answer, Progress, QuestionStat } from '../types/progress';
+import type { Answer, Progress, QuestionStat, SectionProgress } from '../types/progress';
 import { awardXp, XP_PER_CORRECT_ANSWER } from '../xp';
 import { applyDailyActivity, recordReadinessPoint } from './days';
 
 type GradedAnswer = Pick<Answer, 'questionId' | 'sectionId' | 'mode' | 'correct' | 'trueFalse'>;
 
-function findOrInsertStat(progress: Progress, questionId: string): QuestionStat {
-  return (progress.questionStats[questionId] ??= {
-    questionId,
-    attempts: 0,
-    correctCount: 0,
-    lastCorrect: false,
-    inWeakSpots: false,
-    bookmarked: false,
-    lastEventIndex: -1,
-    review: null,
-  });
+function getQuestionStat(progress: Progress, questionId: string): QuestionStat {
+  return (
+    progress.questionStats[questionId] ?? {
+      questionId,
+      attempts: 0,
+      correctCount: 0,
+      lastCorrect: false,
+      inWeakSpots: false,
+      bookmarked: false,
+      lastEventIndex: -1,
+      review: null,
+    }
+  );
+}
+
+export function updateSection(
+  progress: Progress,
+  sectionId: SectionId,
+  changes: Partial<SectionProgress>,
+): void {
+  const { sections } = progress;
+  progress.sections = { ...sections, [sectionId]: { ...sections[sectionId], ...changes } };
 }
 
 /** Applies everything that depends on an answer's correctness, for every mode. */
 export function applyGradedAnswer(progress: Progress, answer: GradedAnswer, date: LocalDate): void {
-  const { correct, mode, trueFalse } = answer;
-  const stat = findOrInsertStat(progress, answer.questionId);
-  const section = progress.sections[answer.sectionId];
+  const { questionId, sectionId, correct, mode, trueFalse } = answer;
+  const stat = getQuestionStat(progress, questionId);
+  const { passEvidence, recentResults } = progress.sections[sectionId];
 
   const previous = stat.review && {
     daysAgo: countDaysSinceReview(stat.review, date),
     attemptCount: stat.attempts,
   };
-  const observation = { correct, mode, trueFalse, date, previous };
-  section.passEvidence = addPassEvidence(section.passEvidence, observation);
-  section.recentResults = [...section.recentResults, correct].slice(-RECENT_ANSWER_COUNT);
+  updateSection(progress, sectionId, {
+    passEvidence: addPassEvidence(passEvidence, { correct, mode, trueFalse, date, previous }),
+    recentResults: [...recentResults, correct].slice(-RECENT_ANSWER_COUNT),
+  });
 
-  stat.attempts += 1;
-  stat.lastCorrect = correct;
-  stat.lastEventIndex = progress.eventCount;
-  stat.review = scheduleReview(stat.review, answer, date);
-  if (correct) {
-    stat.correctCount += 1;
-    if (mode === 'weak') stat.inWeakSpots = false;
-    progress.profile = awardXp(progress.profile, XP_PER_CORRECT_ANSWER);
-  } else {
-    stat.inWeakSpots = true;
-  }
+  progress.questionStats[questionId] = {
+    ...stat,
+    attempts: stat.attempts + 1,
+    correctCount: stat.correctCount + (correct ? 1 : 0),
+    lastCorrect: correct,
+    inWeakSpots: !correct || (stat.inWeakSpots && mode !== 'weak'),
+    lastEventIndex: progress.eventCount,
+    review: scheduleReview(stat.review, answer, date),
+  };
+  if (correct) progress.profile = awardXp(progress.profile, XP_PER_CORRECT_ANSWER);
 }
 
 export function applyAnswerRecorded(
@@ -65,7 +77,7 @@ export function applyAnswerRecorded(
 
 export function applyBookmarkChanged(
   progress: Progress,
-  event: EventOfType<'bookmarkChanged'>,
+  { questionId, bookmarked }: EventOfType<'bookmarkChanged'>,
 ): void {
-  findOrInsertStat(progress, event.questionId).bookmarked = event.bookmarked;
+  progress.questionStats[questionId] = { ...getQuestionStat(progress, questionId), bookmarked };
 }

@@ -1,9 +1,10 @@
-import { createNextState } from '@reduxjs/toolkit';
 import fc from 'fast-check';
 
-import { applyEvent, replayEvents } from './applyEvent';
+import { applyEvent, reduceProgress, replayEvents } from './applyEvent';
 import { createProgress } from './createProgress';
+import type { Backup } from '../../database/backup';
 import { generateHistory } from '../../dev/generateHistory';
+import { readFixtureBackup } from '../../tests/durability/support/formatFixtures';
 import { assertProperty, NOW } from '../../tests/support/domainBuilders';
 import { fixturePack } from '../../tests/support/fixturePack';
 import type { ProgressEvent } from '../types/events';
@@ -45,13 +46,25 @@ it('does not modify the events that it replays', () => {
   expect(events).toEqual(buildHistory());
 });
 
-it('gives the same progress on Immer drafts as in a replay', () => {
-  const progress = buildHistory().reduce(
-    (state, event) => createNextState(state, draft => applyEvent(draft, event)),
-    createProgress(),
-  );
+describe('reduceProgress', () => {
+  // The format fixture holds every event type.
+  const { events }: Backup = JSON.parse(readFixtureBackup(1));
 
-  expect(progress).toEqual(replayEvents(buildHistory()));
+  it('gives the same progress as a replay', () => {
+    expect(events.reduce(reduceProgress, createProgress())).toEqual(replayEvents(events));
+  });
+
+  it('does not modify the previous progress', () => {
+    let progress = createProgress();
+    for (const event of events) {
+      const expectedJson = JSON.stringify(progress);
+
+      const nextProgress = reduceProgress(progress, event);
+
+      expect(JSON.stringify(progress)).toBe(expectedJson);
+      progress = nextProgress;
+    }
+  });
 });
 
 it('gives the same progress from a JSON snapshot at any log position', () => {

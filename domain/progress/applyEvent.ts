@@ -6,9 +6,16 @@ import { applyMockQuestionEvent, applyMockStarted, applyMockSubmitted } from './
 import type { ProgressEvent } from '../types/events';
 import type { Progress } from '../types/progress';
 
+const QUESTION_STAT_EVENT_TYPES: readonly ProgressEvent['type'][] = [
+  'answerRecorded',
+  'bookmarkChanged',
+  'mockSubmitted',
+];
+
 /**
- * The one reducer of the event log. It modifies `progress` in place: the store passes an Immer
- * draft, and a replay passes a plain object so that no event pays for a copy.
+ * The one reducer of the event log. It assigns to the fields of `progress` and to the entries of
+ * `progress.questionStats`, which is too large to copy for each event of a replay. It treats every
+ * other object as immutable.
  */
 export function applyEvent(progress: Progress, event: ProgressEvent): void {
   switch (event.type) {
@@ -43,6 +50,16 @@ export function applyEvent(progress: Progress, event: ProgressEvent): void {
       break;
   }
   progress.eventCount += 1;
+}
+
+/** Returns the progress after `event`, which shares every unchanged object with `progress`. */
+export function reduceProgress(progress: Progress, event: ProgressEvent): Progress {
+  const nextProgress = { ...progress };
+  if (QUESTION_STAT_EVENT_TYPES.includes(event.type)) {
+    nextProgress.questionStats = { ...progress.questionStats };
+  }
+  applyEvent(nextProgress, event);
+  return nextProgress;
 }
 
 export function replayEvents(events: readonly ProgressEvent[]): Progress {

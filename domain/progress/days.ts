@@ -16,25 +16,30 @@ export function findByDate<Entry extends DatedEntry>(
   return entry?.date === date ? entry : undefined;
 }
 
-function findOrInsertByDate<Entry extends DatedEntry>(entries: Entry[], newEntry: Entry): Entry {
-  const existingEntry = findByDate(entries, newEntry.date);
-  if (existingEntry) return existingEntry;
-  entries.splice(entries.findLastIndex(({ date }) => date < newEntry.date) + 1, 0, newEntry);
-  return newEntry;
+/** Returns a copy of date-sorted `entries` in which `entry` is the one for its date. */
+function upsertByDate<Entry extends DatedEntry>(entries: readonly Entry[], entry: Entry): Entry[] {
+  const index = entries.findLastIndex(({ date }) => date < entry.date) + 1;
+  const replacedCount = entries[index]?.date === entry.date ? 1 : 0;
+  const updatedEntries = entries.slice();
+  updatedEntries.splice(index, replacedCount, entry);
+  return updatedEntries;
+}
+
+function updateDayLog(progress: Progress, { date, dailyGoal }: StudyDay, answered: number): void {
+  const goalMet = answered >= dailyGoal;
+  progress.dayLogs = upsertByDate(progress.dayLogs, { date, answered, goalMet });
 }
 
 /** Counts one answered question toward the day's goal and the streak. */
-export function applyDailyActivity(progress: Progress, { date, dailyGoal }: StudyDay): void {
-  const dayLog = findOrInsertByDate(progress.dayLogs, { date, answered: 0, goalMet: false });
-  dayLog.answered += 1;
-  dayLog.goalMet = dayLog.answered >= dailyGoal;
-  progress.profile = updateStreak(progress.profile, date, progress.dayLogs);
+export function applyDailyActivity(progress: Progress, day: StudyDay): void {
+  updateDayLog(progress, day, (findByDate(progress.dayLogs, day.date)?.answered ?? 0) + 1);
+  progress.profile = updateStreak(progress.profile, day.date, progress.dayLogs);
 }
 
-export function applyDailyGoalChanged(progress: Progress, { date, dailyGoal }: StudyDay): void {
-  progress.changedDailyGoal = dailyGoal;
-  const dayLog = findByDate(progress.dayLogs, date);
-  if (dayLog) dayLog.goalMet = dayLog.answered >= dailyGoal;
+export function applyDailyGoalChanged(progress: Progress, day: StudyDay): void {
+  progress.changedDailyGoal = day.dailyGoal;
+  const dayLog = findByDate(progress.dayLogs, day.date);
+  if (dayLog) updateDayLog(progress, day, dayLog.answered);
 }
 
 export function recordReadinessPoint(
@@ -42,6 +47,9 @@ export function recordReadinessPoint(
   sectionId: SectionId,
   date: LocalDate,
 ): void {
-  const point = findOrInsertByDate(progress.readinessHistory, { date, scores: {} });
-  point.scores[sectionId] = calculateReadiness(progress.sections[sectionId]).score;
+  const scores = {
+    ...findByDate(progress.readinessHistory, date)?.scores,
+    [sectionId]: calculateReadiness(progress.sections[sectionId]).score,
+  };
+  progress.readinessHistory = upsertByDate(progress.readinessHistory, { date, scores });
 }

@@ -5,17 +5,23 @@ import type { EventOfType } from '../types/events';
 import type { MockAttempt } from '../types/mock';
 import type { Progress } from '../types/progress';
 import { awardXp, XP_PER_PASSED_MOCK } from '../xp';
-import { applyGradedAnswer } from './answers';
+import { applyGradedAnswer, updateSection } from './answers';
 import { applyDailyActivity, recordReadinessPoint } from './days';
 
 type MockQuestionEvent = EventOfType<
   'mockQuestionOpened' | 'mockQuestionAnswered' | 'mockFlagChanged'
 >;
 
+function replaceEntry<Entry>(entries: readonly Entry[], index: number, entry: Entry): Entry[] {
+  const updatedEntries = entries.slice();
+  updatedEntries[index] = entry;
+  return updatedEntries;
+}
+
 function archiveAttempt(progress: Progress, attempt: MockAttempt): void {
   const { id, kind, sectionIds, status, submittedAt, sectionScores } = attempt;
   const summary = { id, kind, sectionIds, status, submittedAt, sectionScores };
-  progress.mockHistory.push({ ...summary, eventIndex: progress.eventCount });
+  progress.mockHistory = [...progress.mockHistory, { ...summary, eventIndex: progress.eventCount }];
   progress.activeMocks = progress.activeMocks.filter(activeMock => activeMock.id !== id);
 }
 
@@ -27,12 +33,7 @@ export function applyMockStarted(
   const replacedAttempt = progress.activeMocks.find(mock => getMockExamId(mock) === examId);
   if (replacedAttempt) archiveAttempt(progress, { ...replacedAttempt, status: 'abandoned' });
 
-  // Later events modify `answers` and `flags`, which must not change this event.
-  progress.activeMocks.push({
-    ...attempt,
-    answers: [...attempt.answers],
-    flags: [...attempt.flags],
-  });
+  progress.activeMocks = [...progress.activeMocks, attempt];
   if (examId === 'core') progress.hasStartedCoreMock = true;
 }
 
@@ -42,13 +43,17 @@ export function applyMockQuestionEvent(progress: Progress, event: MockQuestionEv
   const attempt = progress.activeMocks.find(mock => mock.id === attemptId);
   if (!attempt || questionIndex >= attempt.questionIds.length) return;
 
-  attempt.currentIndex = questionIndex;
-  attempt.lastActiveAt = event.at;
-  if (event.type === 'mockFlagChanged') attempt.flags[questionIndex] = event.flagged;
+  const updatedAttempt = { ...attempt, currentIndex: questionIndex, lastActiveAt: event.at };
+  if (event.type === 'mockFlagChanged') {
+    updatedAttempt.flags = replaceEntry(attempt.flags, questionIndex, event.flagged);
+  }
   if (event.type === 'mockQuestionAnswered') {
     if (attempt.answers[questionIndex] === null) applyDailyActivity(progress, event);
-    attempt.answers[questionIndex] = event.optionIndex;
+    updatedAttempt.answers = replaceEntry(attempt.answers, questionIndex, event.optionIndex);
   }
+  progress.activeMocks = progress.activeMocks.map(mock =>
+    mock === attempt ? updatedAttempt : mock,
+  );
 }
 
 export function applyMockSubmitted(
@@ -65,10 +70,8 @@ export function applyMockSubmitted(
     for (const answer of sliceMockSection(answers, sectionIndex)) {
       applyGradedAnswer(progress, { ...answer, sectionId, mode: 'mock' }, date);
     }
-    const section = progress.sections[sectionId];
-    section.recentMockScores = [...section.recentMockScores, correctCount].slice(
-      -RECENT_MOCK_COUNT,
-    );
+    const mockScores = [...progress.sections[sectionId].recentMockScores, correctCount];
+    updateSection(progress, sectionId, { recentMockScores: mockScores.slice(-RECENT_MOCK_COUNT) });
     recordReadinessPoint(progress, sectionId, date);
   });
 

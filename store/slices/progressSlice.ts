@@ -1,21 +1,15 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createAction, type UnknownAction } from '@reduxjs/toolkit';
 
 import { recordsReplaced } from './recordsReplaced';
-import { applyEvent } from '../../domain/progress/applyEvent';
+import { reduceProgress } from '../../domain/progress/applyEvent';
 import { createProgress } from '../../domain/progress/createProgress';
 import type { ProgressEvent } from '../../domain/types/events';
+import type { Progress } from '../../domain/types/progress';
 
-export const progressSlice = createSlice({
-  name: 'progress',
-  initialState: createProgress,
-  reducers: {
-    eventAppended: (progress, action: PayloadAction<ProgressEvent>) => {
-      applyEvent(progress, action.payload);
-    },
-  },
-  extraReducers: builder => {
-    builder.addCase(recordsReplaced, (_, { payload }) => payload.progress);
-  },
-});
+export const eventAppended = createAction<ProgressEvent>('progress/eventAppended');
 
-export const { eventAppended } = progressSlice.actions;
+/** Not a `createSlice` reducer: Immer's drafts and deep freeze would double an answer's cost. */
+export function progressReducer(progress = createProgress(), action: UnknownAction): Progress {
+  if (eventAppended.match(action)) return reduceProgress(progress, action.payload);
+  return recordsReplaced.match(action) ? action.payload.progress : progress;
+}
