@@ -2,11 +2,10 @@ import { parseISO } from 'date-fns/parseISO';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from './AppText';
 import { radii } from '../consts/layout';
-import type { AccentName } from '../consts/palette';
 import type { LocalDate } from '../domain/localDate';
 import { usePalette } from '../hooks/usePalette';
+import { AppText } from './AppText';
 
 const SIZE = 34;
 
@@ -15,14 +14,14 @@ type Props = {
   isToday: boolean;
   isDimmed?: boolean;
   /** `solid` differs from `tinted` in lightness, not only in hue. */
-  highlight?: { accent: AccentName; strength: 'tinted' | 'solid' };
+  highlight?: { accent: 'green' | 'orange'; strength: 'tinted' | 'solid' };
 };
 
 export function CalendarDay({ date, isToday, isDimmed, highlight }: Props): ReactElement {
   const palette = usePalette();
   const accent = highlight && palette.accents[highlight.accent];
   const isSolid = highlight?.strength === 'solid';
-  const backgroundColor = (isSolid ? accent?.text : accent?.tint) ?? palette.card;
+  const backgroundColor = (isSolid ? accent?.fill : accent?.tint) ?? palette.card;
   const tone = highlight?.accent ?? (isDimmed ? 'secondary' : 'default');
   return (
     <View
@@ -33,7 +32,7 @@ export function CalendarDay({ date, isToday, isDimmed, highlight }: Props): Reac
     >
       <AppText
         variant={isDimmed ? 'caption' : 'captionStrong'}
-        tone={isSolid ? 'inverse' : tone}
+        tone={isSolid ? 'onPrimary' : tone}
         maxFontSizeMultiplier={1.4}
       >
         {parseISO(date).getDate()}

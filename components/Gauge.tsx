@@ -43,10 +43,16 @@ const TICKS_PATH = TICK_VALUES.map(
   value => `M${formatPoint(value, 29)} L${formatPoint(value, 31.5)}`,
 ).join(' ');
 
-type Props = { value: number; accent: AccentName; width: number };
+type Props = {
+  value: number;
+  /** Shown in the dial in place of `value`. */
+  text?: string;
+  accent: AccentName;
+  width: number;
+};
 
 /** The service gauge, from 0 to 100. Its parent states the value to screen readers. */
-export function Gauge({ value, accent, width }: Props): ReactElement {
+export function Gauge({ value, text, accent, width }: Props): ReactElement {
   const palette = usePalette();
   const { fill } = palette.accents[accent];
   const shownValue = useSharedValue(0);
@@ -96,7 +102,7 @@ export function Gauge({ value, accent, width }: Props): ReactElement {
         allowFontScaling={false}
         style={[styles.number, numberStyle]}
       >
-        {value}
+        {text ?? value}
       </AppText>
     </View>
   );

@@ -42,7 +42,11 @@ function listTokenPairs(palette: Palette) {
     ...combineTokens([['inverse', getToneColor(palette, 'inverse')]], listAccentTokens('text')),
     ...combineTokens(
       Object.entries({ onPrimary }),
-      Object.entries({ primary, 'yellow.fill': accents.yellow.fill }),
+      Object.entries({
+        primary,
+        'yellow.fill': accents.yellow.fill,
+        'orange.fill': accents.orange.fill,
+      }),
     ),
   ];
 }

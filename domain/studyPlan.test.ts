@@ -21,6 +21,7 @@ function buildCoverage(overrides: Partial<UnitCoverage> = {}): UnitCoverage {
     unit: firstUnit,
     questionCount: 20,
     openQuestionCount: 20,
+    openSeenCount: seenCount,
     seenCount,
     attemptCount: seenCount,
     accuracyPercent: seenCount > 0 ? 90 : null,
@@ -120,6 +121,12 @@ describe('practice', () => {
   it.each<[string, Partial<UnitCoverage>, Partial<UnitCoverage>, number | null]>([
     ['a weak unit to an unseen one', {}, { seenCount: 3, accuracyPercent: 66 }, 66],
     ['a unit with unseen questions to a complete one', { seenCount: 20 }, { seenCount: 19 }, null],
+    [
+      'a unit whose open questions are unseen, though locked ones were seen',
+      { seenCount: 20 },
+      { seenCount: 5, openQuestionCount: 2, openSeenCount: 0 },
+      null,
+    ],
     ['the least accurate unit', { seenCount: 20 }, { seenCount: 20, accuracyPercent: 85 }, 85],
     [
       'an open unit to a locked one',

@@ -8,7 +8,12 @@ import type { Lesson, SectionId, Unit } from './types/content';
 /** With this share of a section's questions seen, a mock is worth taking before its lessons end. */
 const MOCK_MIN_SEEN_SHARE = 0.5;
 
-export type UnitCoverage = Coverage & { unit: Unit; openQuestionCount: number };
+export type UnitCoverage = Coverage & {
+  unit: Unit;
+  /** The questions that Practice may serve on the learner's tier. */
+  openQuestionCount: number;
+  openSeenCount: number;
+};
 
 export type SectionStanding = {
   sectionId: SectionId;
@@ -53,7 +58,9 @@ function planLesson({ sections, schedule, access }: StudyPlanInput): PlanItem | 
 
 /** Picks the weakest unit, or the first with unseen questions, or else the least accurate. */
 function planUnitPractice(sections: readonly SectionStanding[]): PlanItem | null {
-  const units = sections.flatMap(section => section.units).filter(u => u.openQuestionCount > 0);
+  const units = sections
+    .flatMap(section => section.units)
+    .filter(unit => unit.openQuestionCount > 0);
   const [weakestUnit] = rankWeakUnits(units);
   if (weakestUnit) {
     return {
@@ -62,7 +69,7 @@ function planUnitPractice(sections: readonly SectionStanding[]): PlanItem | null
       accuracyPercent: weakestUnit.accuracyPercent,
     };
   }
-  const unseenUnit = units.find(unit => unit.seenCount < unit.openQuestionCount);
+  const unseenUnit = units.find(unit => unit.openSeenCount < unit.openQuestionCount);
   if (unseenUnit) return { kind: 'practice', unit: unseenUnit.unit, accuracyPercent: null };
 
   const [leastAccurate] = units.sort((a, b) => (a.accuracyPercent ?? 0) - (b.accuracyPercent ?? 0));

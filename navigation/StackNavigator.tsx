@@ -2,9 +2,6 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { renderWithFocusedStore } from './FocusedStoreProvider';
-import { TabNavigator } from './TabNavigator';
-import type { StackParams } from './types';
 import { LegalScreen } from '../screens/Legal/LegalScreen';
 import { LessonScreen } from '../screens/Lesson/LessonScreen';
 import { LightningScreen } from '../screens/Lightning/LightningScreen';
@@ -22,6 +19,10 @@ import { SearchScreen } from '../screens/Search/SearchScreen';
 import { SettingsScreen } from '../screens/Settings/SettingsScreen';
 import { WeakSpotsScreen } from '../screens/WeakSpots/WeakSpotsScreen';
 import { useAppSelector } from '../store/hooks';
+import { renderWithFocusedStore } from './FocusedStoreProvider';
+import { ignoreRepeatedBack } from './ignoreRepeatedBack';
+import { TabNavigator } from './TabNavigator';
+import type { StackParams } from './types';
 
 const Stack = createNativeStackNavigator<StackParams>();
 
@@ -31,6 +32,7 @@ export function StackNavigator(): ReactElement {
   const animation = useReducedMotion() ? 'none' : 'default';
   return (
     <Stack.Navigator
+      UNSTABLE_router={ignoreRepeatedBack}
       screenLayout={renderWithFocusedStore}
       screenOptions={{ headerShown: false, animation }}
     >

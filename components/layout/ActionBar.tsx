@@ -25,10 +25,17 @@ export function ActionBar({ notice, leading, children }: Props): ReactElement {
   const bodyPadding = useBodyPadding();
   const paddingTop = isShort ? spacing.sm : spacing.md;
   const paddingBottom = Math.max(paddingTop, bodyPadding.paddingBottom - spacing.md);
+  // The body above pads for the bottom inset too. Overlapping it cancels that second copy.
+  const marginTop = spacing.lg - bodyPadding.paddingBottom;
+  const frameStyle = {
+    backgroundColor: card,
+    gap: paddingTop,
+    marginTop,
+    paddingTop,
+    paddingBottom,
+  };
   return (
-    <View
-      style={[bodyPadding, { backgroundColor: card, gap: paddingTop, paddingTop, paddingBottom }]}
-    >
+    <View style={[bodyPadding, frameStyle]}>
       {notice}
       <Row gap="md" style={isTwoPane && !isColumn && styles.rightPane}>
         {leading}

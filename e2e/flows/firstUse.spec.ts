@@ -7,9 +7,9 @@ test('a new learner practices, resumes a mock after a reload and sees readiness 
   await app.openScenario('fresh-install');
   await app.pressRow('Type II', 'radio');
   await app.pressButton('Start studying');
-  await expect(app.getControl('button', /readiness:/)).toHaveCount(2);
-  await expect(app.getControl('button', /^Core readiness: 0 of 100/)).toBeVisible();
-  await expect(app.getControl('button', /^Type II readiness: 0 of 100/)).toBeVisible();
+  await expect(app.getControl('button', /^Readiness in/)).toHaveCount(2);
+  await expect(app.getControl('button', /^Readiness in Core: .*, 0 of 100/)).toBeVisible();
+  await expect(app.getControl('button', /^Readiness in Type II: .*, 0 of 100/)).toBeVisible();
 
   await test.step('miss a question and read why', async () => {
     await app.startPractice(15);
@@ -49,5 +49,5 @@ test('a new learner practices, resumes a mock after a reload and sees readiness 
 
   await page.reload();
   // 0.6 x 80% + 0.4 x 21 of 27 answers.
-  await expect(app.getControl('button', /^Core readiness: 79 of 100/)).toBeVisible();
+  await expect(app.getControl('button', /^Readiness in Core: .*, 79 of 100/)).toBeVisible();
 });

@@ -5,7 +5,7 @@ import type { AppDriver } from '../support/AppDriver';
 import type { Tour } from './Tour';
 
 async function openCoreGauge(app: AppDriver) {
-  await app.pressButton(/Core.*: \d+ \w+ 100/);
+  await app.pressButton(/Core: .* 100$/);
 }
 
 export const overviewTours: Record<string, Tour> = {

@@ -1,6 +1,6 @@
 export const coach = {
   title: 'Readiness',
-  gauge: '{{section}} readiness: {{score}} of 100, {{status}}',
+  gauge: 'Readiness in {{section}}: {{status}}, {{score}} of 100',
   status: {
     ready: 'Ready',
     notReady: 'Not ready yet',
@@ -78,7 +78,7 @@ export const coach = {
     practice: 'Practice: {{topic}}',
     practiceNew: '{{section}} · New questions',
     practiceWeakest: '{{section}} · Weakest unit, {{percent}}% correct',
-    sectionPracticeHint: 'The questions you have gone longest without',
+    sectionPracticeHint: 'New and least recent questions',
     mockHint: "{{total}} questions in the exam's format",
     unlockHint: 'Every lesson, question and mock',
   },

@@ -66,6 +66,7 @@ export const mock = {
     universalShortfall_other: '{{count}} more right in {{section}} makes it Universal.',
     passLine: 'The mark on each bar is the pass line: {{passCount}} of {{total}}.',
     openBookNote: 'The open-book Type I exam needs {{passCount}} of {{total}}.',
+    readinessNow: 'Your readiness now',
     studyNext: 'Study these next',
     missedCount_one: '{{count}} missed',
     missedCount_other: '{{count}} missed',

@@ -77,6 +77,8 @@ export const reference = {
     oil: 'Oil',
     status: 'Status',
     sources: 'Sources',
+    sourcesNote:
+      'Safety class, oil, and any ODP or GWP that these rules do not list come from industry references.',
     sourcesLabel: 'Sources for {{refrigerant}}',
   },
   glossary: {

@@ -1,6 +1,6 @@
 export const coach = {
   title: 'Tu preparación',
-  gauge: 'Preparación en {{section}}: {{score}} de 100, {{status}}',
+  gauge: 'Preparación en {{section}}: {{status}}, {{score}} de 100',
   status: {
     ready: 'Listo',
     notReady: 'Aún no estás listo',
@@ -78,7 +78,7 @@ export const coach = {
     practice: 'Practica: {{topic}}',
     practiceNew: '{{section}} · Preguntas nuevas',
     practiceWeakest: '{{section}} · Unidad más débil, {{percent}}% de aciertos',
-    sectionPracticeHint: 'Las preguntas que llevas más tiempo sin ver',
+    sectionPracticeHint: 'Preguntas nuevas y menos recientes',
     mockHint: '{{total}} preguntas con el formato del examen',
     unlockHint: 'Todas las lecciones, preguntas y simulacros',
   },

@@ -67,6 +67,7 @@ export const mock = {
     universalShortfall_other: 'Con {{count}} aciertos más en {{section}} sería Universal.',
     passLine: 'La marca de cada barra es el mínimo para aprobar: {{passCount}} de {{total}}.',
     openBookNote: 'El examen Tipo I a libro abierto pide {{passCount}} de {{total}}.',
+    readinessNow: 'Tu preparación ahora',
     studyNext: 'Estudia esto ahora',
     missedCount_one: '{{count}} fallada',
     missedCount_other: '{{count}} falladas',

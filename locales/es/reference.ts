@@ -83,6 +83,8 @@ export const reference = {
     oil: 'Aceite',
     status: 'Situación',
     sources: 'Fuentes',
+    sourcesNote:
+      'La clase de seguridad, el aceite y los valores de ODP o GWP que estas reglas no incluyen vienen de referencias de la industria.',
     sourcesLabel: 'Fuentes del {{refrigerant}}',
   },
   glossary: {

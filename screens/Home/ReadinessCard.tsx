@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
@@ -41,13 +41,16 @@ export function ReadinessCard(): ReactElement {
             onPress={() => navigation.navigate('Readiness', { sectionId })}
             style={[styles.gauge, { width: `${100 / columnCount}%` }]}
           >
+            {/* Drawn in reverse, so that the text keeps the order of the accessible name. */}
+            <View>
+              <AppText variant="bodyStrong" centered>
+                {section}
+              </AppText>
+              <AppText variant="smallStrong" tone={accent} centered>
+                {statusText}
+              </AppText>
+            </View>
             <Gauge value={score} accent={accent} width={gaugeWidth} />
-            <AppText variant="bodyStrong" centered>
-              {section}
-            </AppText>
-            <AppText variant="smallStrong" tone={accent} centered>
-              {statusText}
-            </AppText>
           </Touchable>
         );
       })}
@@ -57,5 +60,12 @@ export function ReadinessCard(): ReactElement {
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', flexWrap: 'wrap', gap: 0, padding: spacing.sm },
-  gauge: { alignItems: 'center', gap: 2, paddingHorizontal: 2, paddingVertical: spacing.sm },
+  gauge: {
+    alignItems: 'center',
+    flexDirection: 'column-reverse',
+    justifyContent: 'flex-end',
+    gap: 2,
+    paddingHorizontal: 2,
+    paddingVertical: spacing.sm,
+  },
 });

@@ -1,13 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
-import type { ActionDescription } from './ActionCard';
 import { AREAS, LOCKED_STYLE } from '../../consts/areas';
 import { MOCK_SECTION_SIZE } from '../../domain/mockDraw';
 import { createUnitFilter } from '../../domain/practiceFilter';
+import { ROUND_SIZE } from '../../domain/questionQueues';
 import type { PlanItem } from '../../domain/studyPlan';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useStudyNavigation } from '../../hooks/useStudyNavigation';
 import { useUnitTitle } from '../../hooks/useUnitTitle';
+import type { ActionDescription } from './ActionCard';
 
 /** Returns a function that gives a plan item its wording, its icon and what a tap opens. */
 export function usePlanItemDescription(): (item: PlanItem) => ActionDescription {
@@ -21,7 +22,7 @@ export function usePlanItemDescription(): (item: PlanItem) => ActionDescription 
       case 'review':
         return {
           leading: AREAS.review,
-          title: t('coach.plan.review', { count: item.questionCount }),
+          title: t('coach.plan.review', { count: Math.min(item.questionCount, ROUND_SIZE) }),
           subtitle: t('coach.plan.reviewHint'),
           onPress: () => navigation.navigate('Review'),
         };

@@ -12,6 +12,7 @@ import { StatRow } from '../../components/StatRow';
 import type { Lesson } from '../../domain/types/content';
 import { XP_PER_CORRECT_ANSWER, XP_PER_LESSON } from '../../domain/xp';
 import { countCorrect } from '../Question/countCorrect';
+import { describeMisses } from '../Question/describeMisses';
 import type { AnsweredQuestion } from '../Question/QuestionStep';
 
 type Props = {
@@ -29,7 +30,6 @@ export function LessonFinish({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const correctCount = countCorrect(answers);
-  const missedCount = answers.length - correctCount;
   const xp = correctCount * XP_PER_CORRECT_ANSWER + (isFirstCompletion ? XP_PER_LESSON : 0);
   return (
     <Screen isColumn>
@@ -40,11 +40,7 @@ export function LessonFinish({
           icon={BookOpenCheckIcon}
           accent="teal"
           title={t('learn.finish.title')}
-          message={
-            missedCount > 0
-              ? t('question.summary.missed', { count: missedCount })
-              : t('question.summary.perfect')
-          }
+          message={answers.length > 0 ? describeMisses(t, answers) : undefined}
         />
         <StatRow
           stats={[

@@ -1,13 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { MissedUnits } from './MissedUnits';
-import { ResultHeadline } from './ResultHeadline';
-import { ReviewEntryCard } from './ReviewEntryCard';
-import { ReviewUnavailable } from './ReviewUnavailable';
-import { SectionScoresCard } from './SectionScoresCard';
-import { useSubmittedMock } from './useSubmittedMock';
 import { Card } from '../../components/Card';
 import { ActionBar } from '../../components/layout/ActionBar';
 import { ListBody } from '../../components/layout/ListBody';
@@ -16,11 +10,23 @@ import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import { PillButton } from '../../components/PillButton';
+import { TitledSection } from '../../components/TitledSection';
+import { spacing } from '../../consts/layout';
 import { getMockExamId, MOCK_SECTION_SIZE } from '../../domain/mockDraw';
 import { useLayout } from '../../hooks/useLayout';
 import type { ScreenProps } from '../../navigation/types';
 import { useAppSelector } from '../../store/hooks';
 import { selectMockSummary } from '../../store/selectors/mocks';
+import { ReadinessCard } from '../Home/ReadinessCard';
+import { MissedUnits } from './MissedUnits';
+import { ResultHeadline } from './ResultHeadline';
+import { ReviewEntryCard } from './ReviewEntryCard';
+import { ReviewUnavailable } from './ReviewUnavailable';
+import { SectionScoresCard } from './SectionScoresCard';
+import { useSubmittedMock } from './useSubmittedMock';
+
+/** In a lower window the headline scrolls with the scores instead of filling the header. */
+const HEADER_HEADLINE_MIN_HEIGHT = 780;
 
 export function MockResultScreen({
   route,
@@ -29,13 +35,20 @@ export function MockResultScreen({
   const { attemptId, isJustSubmitted = false } = route.params;
   const { t } = useTranslation();
   const summary = useAppSelector(state => selectMockSummary(state, attemptId));
-  const { isTwoPane } = useLayout();
+  const { isTwoPane, hasLargeText } = useLayout();
+  const { height } = useWindowDimensions();
   const mock = useSubmittedMock(attemptId);
   if (!summary) return null;
 
   const entries = mock.status === 'loaded' ? mock.entries : [];
   const missedEntries = entries.filter(entry => entry.isMissed);
   const hasMisses = summary.sectionScores.some(score => score.correct < MOCK_SECTION_SIZE);
+  const isHeadlineInHeader = !isTwoPane && !hasLargeText && height >= HEADER_HEADLINE_MIN_HEIGHT;
+  const headline = (
+    <View style={styles.headline}>
+      <ResultHeadline summary={summary} isJustSubmitted={isJustSubmitted} />
+    </View>
+  );
 
   return (
     <Screen>
@@ -43,15 +56,20 @@ export function MockResultScreen({
         title={t(`mock.title.${getMockExamId(summary)}`)}
         accent="purple"
         onBack={navigation.goBack}
-      />
+      >
+        {isHeadlineInHeader && headline}
+      </ScreenHeader>
       <PaneRow>
         <ScrollBody pane={isTwoPane ? 'left' : undefined}>
-          <Card style={styles.headline}>
-            <ResultHeadline summary={summary} isJustSubmitted={isJustSubmitted} />
-          </Card>
+          {!isHeadlineInHeader && <Card>{headline}</Card>}
           <SectionScoresCard scores={summary.sectionScores} />
           <ReviewUnavailable mock={mock} />
           <MissedUnits missedEntries={missedEntries} />
+          {isJustSubmitted && (
+            <TitledSection title={t('mock.result.readinessNow')}>
+              <ReadinessCard />
+            </TitledSection>
+          )}
         </ScrollBody>
         {isTwoPane && (
           <ListBody
@@ -81,4 +99,4 @@ export function MockResultScreen({
   );
 }
 
-const styles = StyleSheet.create({ headline: { padding: 0 } });
+const styles = StyleSheet.create({ headline: { marginVertical: -spacing.md } });

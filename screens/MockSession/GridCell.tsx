@@ -35,6 +35,7 @@ export const GridCell = memo(function GridCell({
   return (
     <Touchable
       aria-label={isFlagged ? t('mock.grid.flaggedCell', { label }) : label}
+      accessibilityState={{ selected: isCurrent }}
       onPress={() => onOpen(questionIndex)}
       style={styles.target}
     >

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Image, StyleSheet } from 'react-native';
 
 import { AppText } from '../../components/AppText';
+import { Gauge } from '../../components/Gauge';
 import { ActionBar } from '../../components/layout/ActionBar';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
@@ -16,7 +16,7 @@ import { DailyGoalPicker } from '../Settings/DailyGoalPicker';
 import { LanguagePicker } from '../Settings/LanguagePicker';
 import { TargetPicker } from '../Settings/TargetPicker';
 
-const APP_ICON = require('../../assets/icon.png');
+const BRAND_GAUGE = { value: 90, text: '608', accent: 'green', width: 60 } as const;
 
 export function OnboardingScreen(): ReactElement {
   const { t } = useTranslation();
@@ -24,11 +24,7 @@ export function OnboardingScreen(): ReactElement {
   const { isShort } = useLayout();
   return (
     <Screen isColumn>
-      <ScreenHeader
-        title={t('common.appName')}
-        accent="green"
-        actions={<Image aria-hidden source={APP_ICON} style={styles.icon} />}
-      >
+      <ScreenHeader title={t('common.appName')} accent="green" actions={<Gauge {...BRAND_GAUGE} />}>
         {!isShort && (
           <AppText tone="secondary" maxFontSizeMultiplier={1.4}>
             {t('settings.onboarding.tagline')}
@@ -49,5 +45,3 @@ export function OnboardingScreen(): ReactElement {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ icon: { borderRadius: 10, height: 42, width: 42 } });

@@ -55,7 +55,7 @@ export function StreakCalendar(monthSelection: MonthSelection): ReactElement {
       <MonthCalendar {...monthSelection} initialDate={today} renderDay={renderDay} />
       <Row gap="lg" wrap>
         <LegendEntry color={orange.tint} label={t('progress.calendar.studied')} />
-        <LegendEntry color={orange.text} label={t('home.goalMet')} />
+        <LegendEntry color={orange.fill} label={t('home.goalMet')} />
       </Row>
     </Card>
   );

@@ -1,9 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { countCorrect } from './countCorrect';
-import { MissedQuestionList } from './MissedQuestionList';
-import type { AnsweredQuestion } from './QuestionStep';
 import { ActionBar } from '../../components/layout/ActionBar';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
@@ -13,6 +10,10 @@ import { StatRow } from '../../components/StatRow';
 import { AREAS } from '../../consts/areas';
 import { XP_PER_CORRECT_ANSWER } from '../../domain/xp';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { countCorrect } from './countCorrect';
+import { describeMisses } from './describeMisses';
+import { MissedQuestionList } from './MissedQuestionList';
+import type { AnsweredQuestion } from './QuestionStep';
 
 type Props = {
   area: 'practice' | 'review';
@@ -34,11 +35,7 @@ export function RoundSummary({ area, answers, nextAction }: Props): ReactElement
         {...AREAS[area]}
         celebrates={isPerfect}
         title={t('question.summary.title', { correct, total })}
-        message={
-          isPerfect
-            ? t('question.summary.perfect')
-            : t('question.summary.missed', { count: total - correct })
-        }
+        message={describeMisses(t, answers)}
       />
       <StatRow
         stats={[

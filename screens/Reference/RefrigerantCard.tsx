@@ -84,6 +84,11 @@ export function RefrigerantCard({ refrigerant }: { refrigerant: Refrigerant }): 
           />
         )}
       </Row>
+      {areSourcesShown && (
+        <AppText variant="caption" tone="secondary">
+          {t('reference.refrigerants.sourcesNote')}
+        </AppText>
+      )}
     </Card>
   );
 }

@@ -1,4 +1,4 @@
-import FlameIcon from 'lucide-react-native/icons/flame';
+import CircleCheckIcon from 'lucide-react-native/icons/circle-check';
 import LockOpenIcon from 'lucide-react-native/icons/lock-open';
 import StarIcon from 'lucide-react-native/icons/star';
 import { type ReactElement, useEffect } from 'react';
@@ -20,7 +20,7 @@ import { type Milestone, milestoneShown } from '../../store/slices/noticesSlice'
 const DISPLAY_DURATION_MS = 2200;
 
 const MILESTONE_STYLES: Record<Milestone['kind'], AreaStyle> = {
-  goalMet: { icon: FlameIcon, accent: 'orange' },
+  goalMet: { icon: CircleCheckIcon, accent: 'green' },
   levelReached: { icon: StarIcon, accent: 'purple' },
   unlocked: { icon: LockOpenIcon, accent: 'green' },
 };

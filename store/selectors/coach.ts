@@ -61,11 +61,15 @@ export const selectUnitCoverage = createSelector(
   [selectCatalog, selectVisibleUnits, selectOpenQuestions, selectQuestionStats],
   (catalog, units, openQuestions, stats): UnitCoverage[] => {
     const openQuestionsByUnitId = groupItems(openQuestions, question => question.topic);
-    return units.map(unit => ({
-      unit,
-      openQuestionCount: openQuestionsByUnitId.get(unit.id)?.length ?? 0,
-      ...calculateCoverage(catalog.questionsByUnitId.get(unit.id) ?? [], stats),
-    }));
+    return units.map(unit => {
+      const openCoverage = calculateCoverage(openQuestionsByUnitId.get(unit.id) ?? [], stats);
+      return {
+        unit,
+        openQuestionCount: openCoverage.questionCount,
+        openSeenCount: openCoverage.seenCount,
+        ...calculateCoverage(catalog.questionsByUnitId.get(unit.id) ?? [], stats),
+      };
+    });
   },
 );
 

@@ -4,7 +4,7 @@ import { getMockExamId } from '../../domain/mockDraw';
 import { getVisibleMockExamIds } from '../../domain/sections';
 import type { MockAttempt, MockSummary } from '../../domain/types/mock';
 import type { RootState } from '../types';
-import { selectTarget } from './base';
+import { selectTarget, selectVisibleSectionIds } from './base';
 
 export const selectVisibleMockExamIds = createSelector([selectTarget], getVisibleMockExamIds);
 
@@ -13,12 +13,14 @@ export const selectVisibleActiveMocks = createSelector(
   (attempts, examIds) => attempts.filter(attempt => examIds.includes(getMockExamId(attempt))),
 );
 
-/** The submitted attempts of the visible exams, newest first. */
+/** The submitted attempts that count toward a visible section's readiness, newest first. */
 export const selectSubmittedMocks = createSelector(
-  [(state: RootState) => state.progress.mockHistory, selectVisibleMockExamIds],
-  (summaries, examIds) =>
+  [(state: RootState) => state.progress.mockHistory, selectVisibleSectionIds],
+  (summaries, sectionIds) =>
     summaries
-      .filter(mock => mock.status === 'submitted' && examIds.includes(getMockExamId(mock)))
+      .filter(
+        mock => mock.status === 'submitted' && mock.sectionIds.some(id => sectionIds.includes(id)),
+      )
       .reverse(),
 );
 

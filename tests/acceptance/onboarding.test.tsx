@@ -9,10 +9,10 @@ it('shows readiness meters for Core and Type II only after onboarding with Type 
   await pressRadio(/^Type II(?!I)/);
   await pressButton('Start studying');
 
-  const gauges = screen.getAllByRole('button', { name: / readiness: / });
+  const gauges = screen.getAllByRole('button', { name: /^Readiness in/ });
   expect(gauges).toHaveLength(2);
-  expect(gauges[0]).toHaveAccessibleName(/^Core readiness/);
-  expect(gauges[1]).toHaveAccessibleName(/^Type II readiness/);
+  expect(gauges[0]).toHaveAccessibleName(/^Readiness in Core:/);
+  expect(gauges[1]).toHaveAccessibleName(/^Readiness in Type II:/);
 });
 
 it('shows onboarding on the first launch only', async () => {

@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
-import { type ProgressEvent } from '../../domain/types/events';
+import type { ProgressEvent } from '../../domain/types/events';
 import {
   answerQuestions,
+  changeSetting,
   doubleTapControl,
   getShownOptions,
   getShownStem,
@@ -130,7 +131,7 @@ describe('a mock session', () => {
 
     expect(screen.getByText('0 / 100 XP')).toBeOnTheScreen();
     expect(queryButton(/^Weak Spots/)).toHaveAccessibleName('Weak Spots');
-    expect(queryButton(/^Core readiness: 0 of 100/)).toBeOnTheScreen();
+    expect(queryButton(/^Readiness in Core: .*, 0 of 100/)).toBeOnTheScreen();
   });
 
   it('counts only the first selection on a question toward the daily goal', async () => {
@@ -253,5 +254,29 @@ describe('a mock result', () => {
 
     expect(queryHeading(expectedTitle)).toBeOnTheScreen();
     expect(screen.getByText(expectedCard)).toBeOnTheScreen();
+  });
+});
+
+describe('the Mock Exams screen', () => {
+  it('stays open after a double tap on the Close of a session', async () => {
+    await launchPaidApp();
+    await startMock('Core');
+
+    await doubleTapControl('button', 'Close');
+
+    expect(queryHeading('Mock Exams')).toBeOnTheScreen();
+  });
+
+  it('lists an earlier Universal attempt under another target', async () => {
+    await launchPaidApp();
+    await startMock('Universal');
+    await submitIncompleteMock();
+    await pressButton('Back');
+    await pressButton('Back');
+
+    await changeSetting(/^Type III/);
+    await pressButton('Mock Exams');
+
+    expect(queryButton(/^Universal mock.*Fail$/)).toBeOnTheScreen();
   });
 });

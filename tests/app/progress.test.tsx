@@ -89,16 +89,18 @@ describe('readiness', () => {
   }
 
   it.each([
-    [[], '0 of 100, Not enough data', /^Submit 2 mocks/],
-    [[25], '100 of 100, Not enough data', /^Submit 1 more mock/],
-    [[20, 19], '78 of 100, Not ready yet', /until the gauge reaches 80/],
-    [[20, 20], '80 of 100, Ready', /it rises as you memorize/],
-    [[25, 25, 17], '89 of 100, Ready', /you failed your latest mock/],
-    [[25, 25], '100 of 100, Ready', /this section is ready/],
+    [[], 'Not enough data, 0 of 100', /^Submit 2 mocks/],
+    [[25], 'Not enough data, 100 of 100', /^Submit 1 more mock/],
+    [[20, 19], 'Not ready yet, 78 of 100', /until the gauge reaches 80/],
+    [[20, 20], 'Ready, 80 of 100', /it rises as you memorize/],
+    [[25, 25, 17], 'Ready, 89 of 100', /you failed your latest mock/],
+    [[25, 25], 'Ready, 100 of 100', /this section is ready/],
   ])('after mocks of %j reads "%s" and says why', async (scores, expectedValue, expectedAdvice) => {
     await openCoreReadiness(buildCoreMocks(...scores));
 
-    expect(screen.getByRole('img', { name: `Core readiness: ${expectedValue}` })).toBeOnTheScreen();
+    expect(
+      screen.getByRole('img', { name: `Readiness in Core: ${expectedValue}` }),
+    ).toBeOnTheScreen();
     expect(screen.getByText(expectedAdvice)).toBeOnTheScreen();
   });
 
@@ -117,7 +119,9 @@ describe('readiness', () => {
 
     expect(screen.getByText('Last 3 mocks').parent).toHaveTextContent(/40% correct/);
     expect(screen.getByText('Last 100 answers').parent).toHaveTextContent(/50% correct/);
-    expect(screen.getByRole('img', { name: /^Core readiness: 44 of 100/ })).toBeOnTheScreen();
+    expect(
+      screen.getByRole('img', { name: /^Readiness in Core: .*, 44 of 100/ }),
+    ).toBeOnTheScreen();
   });
 
   it('gives the estimate in words and as a range, and calls it an estimate', async () => {

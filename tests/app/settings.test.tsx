@@ -35,7 +35,7 @@ describe('the target', () => {
   it('restores those records, a mock in progress included, when it changes back', async () => {
     await changeSetting(/^Type II(?!I)/);
 
-    expect(queryButton(/^Type II readiness: 80 of 100/)).toBeOnTheScreen();
+    expect(queryButton(/^Readiness in Type II: .*, 80 of 100/)).toBeOnTheScreen();
     expect(queryButton('Weak Spots, 5 waiting')).toBeOnTheScreen();
     await pressButton(/^Continue Type II mock/);
     expect(screen.getByText('Question 10 of 25')).toBeOnTheScreen();
