@@ -1,0 +1,40 @@
+import { NavigationRouteContext } from '@react-navigation/native';
+import { Profiler, useContext } from 'react';
+
+import type { RootState } from '../../../store/types';
+
+const screenModule = jest.requireActual('../../../components/layout/Screen');
+const hooksModule = jest.requireActual('../../../store/hooks');
+const { Screen } = screenModule;
+const { useAppSelector } = hooksModule;
+
+const renderedRoutes = new Set<string>();
+const selectingRoutes = new Set<string>();
+
+function ProfiledScreen(props: object) {
+  const routeName = useContext(NavigationRouteContext)?.name ?? '';
+  return (
+    <Profiler id={routeName} onRender={id => renderedRoutes.add(id)}>
+      <Screen {...props} />
+    </Profiler>
+  );
+}
+
+function useRecordedSelector(selector: (state: RootState) => unknown) {
+  const route = useContext(NavigationRouteContext);
+  return useAppSelector((state: RootState) => {
+    if (route) selectingRoutes.add(route.name);
+    return selector(state);
+  });
+}
+
+jest.spyOn(screenModule, 'Screen').mockImplementation(ProfiledScreen);
+jest.spyOn(hooksModule, 'useAppSelector').mockImplementation(useRecordedSelector);
+
+/** Returns the names of the routes that commit a render, and that run a selector, during `action`. */
+export async function recordRouteActivity(action: () => Promise<void>) {
+  renderedRoutes.clear();
+  selectingRoutes.clear();
+  await action();
+  return { renderedRoutes: [...renderedRoutes], selectingRoutes: [...selectingRoutes] };
+}
