@@ -8,7 +8,7 @@ import type { Progress } from '../../domain/types/progress';
 
 export const eventAppended = createAction<ProgressEvent>('progress/eventAppended');
 
-/** Not a `createSlice` reducer: Immer's drafts and deep freeze would double an answer's cost. */
+/** Not a `createSlice` reducer: Immer's drafts and deep freeze double the cost of an answer. */
 export function progressReducer(progress = createProgress(), action: UnknownAction): Progress {
   if (eventAppended.match(action)) return reduceProgress(progress, action.payload);
   return recordsReplaced.match(action) ? action.payload.progress : progress;
