@@ -1,12 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import type { AreaStyle } from '../consts/areas';
+import { COLUMN_MAX_WIDTH, DIALOG_MAX_WIDTH, spacing } from '../consts/layout';
+import { useLayout } from '../hooks/useLayout';
 import { AppText } from './AppText';
 import { Celebration } from './Celebration';
 import { IconDisc } from './IconDisc';
 import { Stack } from './Stack';
-import type { AreaStyle } from '../consts/areas';
-import { DIALOG_MAX_WIDTH, spacing } from '../consts/layout';
 
 type Props = AreaStyle & {
   title: string;
@@ -25,9 +26,14 @@ export function StateMessage({
   celebrates,
   children,
 }: Props): ReactElement {
-  const disc = <IconDisc icon={icon} accent={accent} size={68} />;
+  const { isShort } = useLayout();
+  const disc = <IconDisc icon={icon} accent={accent} size={isShort ? 42 : 68} />;
   return (
-    <Stack centered gap="sm" style={styles.container}>
+    <Stack
+      centered
+      gap={isShort ? 'xs' : 'sm'}
+      style={[styles.container, isShort && styles.shortContainer]}
+    >
       {celebrates ? <Celebration>{disc}</Celebration> : disc}
       <AppText role="heading" variant="number" centered>
         {title}
@@ -44,4 +50,5 @@ export function StateMessage({
 
 const styles = StyleSheet.create({
   container: { alignSelf: 'center', maxWidth: DIALOG_MAX_WIDTH, padding: spacing.lg },
+  shortContainer: { maxWidth: COLUMN_MAX_WIDTH, paddingVertical: 0 },
 });

@@ -10,6 +10,7 @@ export const textStyles = {
   hero: { fontFamily: fonts.display, fontSize: 44, lineHeight: 56 },
   largeTitle: { fontFamily: fonts.display, fontSize: 26, lineHeight: 36 },
   number: { fontFamily: fonts.display, fontSize: 20, lineHeight: 28 },
+  largeStem: { fontFamily: fonts.semiBold, fontSize: 22, lineHeight: 32 },
   stem: { fontFamily: fonts.semiBold, fontSize: 18, lineHeight: 26 },
   heading: { fontFamily: fonts.semiBold, fontSize: 16, lineHeight: 22 },
   reading: { fontFamily: fonts.regular, fontSize: 16, lineHeight: 23 },

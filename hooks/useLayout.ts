@@ -3,21 +3,30 @@ import { useWindowDimensions } from 'react-native';
 import { COLUMN_MAX_WIDTH, TWO_PANE_MIN_WIDTH } from '../consts/layout';
 
 const SHORT_WINDOW_MAX_HEIGHT = 500;
+const CRAMPED_WINDOW_MAX_HEIGHT = 760;
 const LARGE_TEXT_MIN_SCALE = 1.3;
 
 type Layout = {
   isTwoPane: boolean;
   /** A phone in landscape, where the header and the bars must give up height. */
   isShort: boolean;
+  /** Two panes with height to spare: a tablet. */
+  isSpacious: boolean;
+  /** A window or text size at which less fits than on a 390 by 844 phone. */
+  isCramped: boolean;
   hasLargeText: boolean;
 };
 
 /** Derived from the window rather than the device, so that split screen and unfolding work. */
 export function useLayout(): Layout {
   const { width, height, fontScale } = useWindowDimensions();
+  const isTwoPane = width > height || width >= TWO_PANE_MIN_WIDTH;
+  const hasLargeText = fontScale >= LARGE_TEXT_MIN_SCALE;
   return {
-    isTwoPane: width > height || width >= TWO_PANE_MIN_WIDTH,
+    isTwoPane,
     isShort: height < SHORT_WINDOW_MAX_HEIGHT && width >= COLUMN_MAX_WIDTH,
-    hasLargeText: fontScale >= LARGE_TEXT_MIN_SCALE,
+    isSpacious: width >= TWO_PANE_MIN_WIDTH && height >= TWO_PANE_MIN_WIDTH,
+    isCramped: hasLargeText || height < CRAMPED_WINDOW_MAX_HEIGHT,
+    hasLargeText,
   };
 }

@@ -17,27 +17,26 @@ type Props = {
   children: ReactNode;
 };
 
-/** The bar of buttons at the bottom of a screen. With two panes it sits under the right one. */
+/** The bar of buttons at the bottom of a screen, or of its right pane. */
 export function ActionBar({ notice, leading, children }: Props): ReactElement {
-  const { card } = usePalette();
+  const { card, page, border } = usePalette();
   const { isTwoPane, isShort } = useLayout();
-  const isColumn = useContext(ContentWidthContext) === 'column';
-  const bodyPadding = useBodyPadding();
+  const isInPane = useContext(ContentWidthContext) === 'panes' && isTwoPane;
+  const bodyPadding = useBodyPadding(isInPane ? 'right' : undefined);
   const paddingTop = isShort ? spacing.sm : spacing.md;
-  const paddingBottom = Math.max(paddingTop, bodyPadding.paddingBottom - spacing.md);
-  // The body above pads for the bottom inset too. Overlapping it cancels that second copy.
-  const marginTop = spacing.lg - bodyPadding.paddingBottom;
   const frameStyle = {
-    backgroundColor: card,
+    backgroundColor: isInPane ? page : card,
+    borderTopColor: isInPane ? page : border,
     gap: paddingTop,
-    marginTop,
     paddingTop,
-    paddingBottom,
+    paddingBottom: Math.max(paddingTop, bodyPadding.paddingBottom - spacing.md),
+    // The body above pads for the bottom inset too. Overlapping it cancels that second copy.
+    marginTop: spacing.lg - bodyPadding.paddingBottom,
   };
   return (
-    <View style={[bodyPadding, frameStyle]}>
+    <View style={[styles.frame, bodyPadding, frameStyle]}>
       {notice}
-      <Row gap="md" style={isTwoPane && !isColumn && styles.rightPane}>
+      <Row gap="md">
         {leading}
         <View style={styles.buttons}>
           <ButtonRow>{children}</ButtonRow>
@@ -47,7 +46,4 @@ export function ActionBar({ notice, leading, children }: Props): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
-  buttons: { flex: 1 },
-  rightPane: { alignSelf: 'flex-end', paddingLeft: spacing.sm, width: '50%' },
-});
+const styles = StyleSheet.create({ buttons: { flex: 1 }, frame: { borderTopWidth: 1 } });

@@ -7,13 +7,14 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '../../consts/layout';
+import { useLayout } from '../../hooks/useLayout';
 import { AppText } from '../AppText';
 import { RoundButton } from '../RoundButton';
 import { Row } from '../Stack';
 
 type Props = {
   title: string;
-  /** Docks the dialog to the bottom edge, within reach of the thumb. */
+  /** On a phone, docks the dialog to the bottom edge, within reach of the thumb. */
   isSheet?: boolean;
   onClose: () => void;
   /** Buttons, which stay visible while the content scrolls. */
@@ -27,13 +28,19 @@ export function Dialog({ title, isSheet, onClose, footer, children }: Props): Re
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
   const { height } = useWindowDimensions();
-  const frameStyle = isSheet
-    ? { ...styles.sheet, maxHeight: height - insets.top - spacing.md, paddingBottom: insets.bottom }
-    : {
-        ...styles.dialog,
-        marginTop: insets.top + spacing.sm,
-        marginBottom: insets.bottom + spacing.sm,
-      };
+  const { isSpacious } = useLayout();
+  const frameStyle =
+    isSheet && !isSpacious
+      ? {
+          ...styles.sheet,
+          maxHeight: height - insets.top - spacing.md,
+          paddingBottom: insets.bottom,
+        }
+      : {
+          ...styles.dialog,
+          marginTop: insets.top + spacing.sm,
+          marginBottom: insets.bottom + spacing.sm,
+        };
 
   return (
     <Overlay

@@ -33,7 +33,7 @@ type Props = {
 export function OptionButton({ marker, text, state, isChosen, onPress }: Props): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
-  const { isShort } = useLayout();
+  const { isShort, isSpacious } = useLayout();
   const accentName = STATE_ACCENTS[state];
   const accent = accentName && palette.accents[accentName];
   const isGraded = state === 'correct' || state === 'incorrect';
@@ -49,7 +49,12 @@ export function OptionButton({ marker, text, state, isChosen, onPress }: Props):
       aria-label={isGraded ? t(`question.option.${state}`, { text }) : text}
       disabled={!onPress}
       onPress={onPress}
-      style={[styles.option, isShort && styles.shortOption, colors]}
+      style={[
+        styles.option,
+        isShort && styles.shortOption,
+        isSpacious && styles.spaciousOption,
+        colors,
+      ]}
     >
       <View style={[styles.marker, { backgroundColor: accent?.text ?? palette.muted }]}>
         {isGraded ? (
@@ -89,4 +94,5 @@ const styles = StyleSheet.create({
     padding: spacing.md,
   },
   shortOption: { paddingVertical: 6 },
+  spaciousOption: { padding: spacing.xl },
 });

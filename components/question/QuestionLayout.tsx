@@ -10,10 +10,10 @@ import { ScrollBody } from '../layout/ScrollBody';
 const CONTEXT_HEIGHT = 72;
 const FEEDBACK_ANIMATION = FadeInDown.duration(220);
 
-type Props = { stem: ReactNode; options: ReactNode; feedback?: ReactNode };
+type Props = { stem: ReactNode; options: ReactNode; feedback?: ReactNode; footer?: ReactNode };
 
 /** Stem, options and feedback in one column, or with the options in a pane of their own. */
-export function QuestionLayout({ stem, options, feedback }: Props): ReactElement {
+export function QuestionLayout({ stem, options, feedback, footer }: Props): ReactElement {
   const { isTwoPane } = useLayout();
   const isMotionReduced = useReducedMotion();
   const scrollViewRef = useRef<ScrollViewInstance>(null);
@@ -24,17 +24,20 @@ export function QuestionLayout({ stem, options, feedback }: Props): ReactElement
   }
 
   return (
-    <PaneRow>
-      <ScrollBody ref={scrollViewRef} pane={isTwoPane ? 'left' : undefined}>
-        {stem}
-        {!isTwoPane && options}
-        {feedback && (
-          <View onLayout={scrollToFeedback}>
-            <Animated.View entering={FEEDBACK_ANIMATION}>{feedback}</Animated.View>
-          </View>
-        )}
-      </ScrollBody>
-      {isTwoPane && <ScrollBody pane="right">{options}</ScrollBody>}
-    </PaneRow>
+    <PaneRow
+      left={
+        <ScrollBody ref={scrollViewRef} pane={isTwoPane ? 'left' : undefined}>
+          {stem}
+          {!isTwoPane && options}
+          {feedback && (
+            <View onLayout={scrollToFeedback}>
+              <Animated.View entering={FEEDBACK_ANIMATION}>{feedback}</Animated.View>
+            </View>
+          )}
+        </ScrollBody>
+      }
+      right={isTwoPane && <ScrollBody pane="right">{options}</ScrollBody>}
+      footer={footer}
+    />
   );
 }

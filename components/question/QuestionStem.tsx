@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import type { AccentName } from '../../consts/palette';
+import { useLayout } from '../../hooks/useLayout';
 import { AppText } from '../AppText';
 import { Row, Stack } from '../Stack';
 import { StatusPill } from '../StatusPill';
@@ -14,13 +15,19 @@ type Props = {
 };
 
 export function QuestionStem({ stem, tag, accent, trailing }: Props): ReactElement {
+  const { isSpacious } = useLayout();
   return (
     <Stack gap="sm">
       <Row spread>
         <StatusPill text={tag} accent={accent} />
         {trailing}
       </Row>
-      <AppText testID="question-stem" role="heading" variant="stem" accessibilityLanguage="en-US">
+      <AppText
+        testID="question-stem"
+        role="heading"
+        variant={isSpacious ? 'largeStem' : 'stem'}
+        accessibilityLanguage="en-US"
+      >
         {stem}
       </AppText>
     </Stack>

@@ -16,6 +16,7 @@ export const referenceTours: Record<string, Tour> = {
     for (const pageName of PAGE_NAMES) {
       await app.openTab('reference');
       await app.pressRow(app.t(`reference.page.${pageName}.title`));
+      if (pageName === 'chart') await app.page.getByRole('textbox').fill('70');
       await capture(pageName);
     }
 

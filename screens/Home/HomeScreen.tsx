@@ -24,11 +24,11 @@ import { settingsChanged } from '../../store/slices/settingsSlice';
 export function HomeScreen(): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { isTwoPane, isShort, hasLargeText } = useLayout();
+  const { isSpacious, hasLargeText } = useLayout();
   const { disclaimerSeen } = useAppSelector(selectSettings);
   const isTimeToBook = useAppSelector(selectIsTimeToBook);
   // On a phone the tiles come first, so that they fit the screen without scrolling.
-  const isPlanFirst = isTwoPane && !isShort;
+  const isPlanFirst = isSpacious;
 
   const status = (
     <>

@@ -20,13 +20,12 @@ const MAX_PANE_GAUGE_WIDTH = 190;
 export function ReadinessCard(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { isTwoPane, isShort, hasLargeText } = useLayout();
+  const { isSpacious, hasLargeText } = useLayout();
   const sections = useAppSelector(selectAssessedSections);
 
-  const isTallPane = isTwoPane && !isShort;
-  const columnCount = isTallPane || hasLargeText ? 2 : sections.length;
+  const columnCount = isSpacious || hasLargeText ? 2 : sections.length;
   const columnWidth = (usePaneWidth() - 2 * spacing.sm) / columnCount;
-  const gaugeWidth = Math.min(isTallPane ? MAX_PANE_GAUGE_WIDTH : MAX_GAUGE_WIDTH, columnWidth - 6);
+  const gaugeWidth = Math.min(isSpacious ? MAX_PANE_GAUGE_WIDTH : MAX_GAUGE_WIDTH, columnWidth - 6);
 
   return (
     <Card style={styles.card}>

@@ -51,33 +51,37 @@ export function LessonReader({ lesson, onStartQuiz }: Props): ReactElement {
           accent="teal"
         />
       </ScreenHeader>
-      <PaneRow>
-        {isTwoPane && (
-          <ScrollBody pane="left">
-            {figureId === undefined ? (
-              <LessonOutline cards={cards} cardIndex={cardIndex} onSelect={setCardIndex} />
+      <PaneRow
+        left={
+          isTwoPane && (
+            <ScrollBody pane="left">
+              {figureId === undefined ? (
+                <LessonOutline cards={cards} cardIndex={cardIndex} onSelect={setCardIndex} />
+              ) : (
+                <Card>
+                  <LessonFigure figureId={figureId} />
+                </Card>
+              )}
+            </ScrollBody>
+          )
+        }
+        right={<CardPager pages={pages} index={cardIndex} onIndexChange={setCardIndex} />}
+        footer={
+          <ActionBar>
+            <PillButton
+              variant="secondary"
+              title={t('common.previous')}
+              disabled={cardIndex === 0}
+              onPress={() => setCardIndex(cardIndex - 1)}
+            />
+            {number < cards.length ? (
+              <PillButton title={t('common.next')} onPress={() => setCardIndex(cardIndex + 1)} />
             ) : (
-              <Card>
-                <LessonFigure figureId={figureId} />
-              </Card>
+              <PillButton title={t('learn.startQuiz')} onPress={onStartQuiz} />
             )}
-          </ScrollBody>
-        )}
-        <CardPager pages={pages} index={cardIndex} onIndexChange={setCardIndex} />
-      </PaneRow>
-      <ActionBar>
-        <PillButton
-          variant="secondary"
-          title={t('common.previous')}
-          disabled={cardIndex === 0}
-          onPress={() => setCardIndex(cardIndex - 1)}
-        />
-        {number < cards.length ? (
-          <PillButton title={t('common.next')} onPress={() => setCardIndex(cardIndex + 1)} />
-        ) : (
-          <PillButton title={t('learn.startQuiz')} onPress={onStartQuiz} />
-        )}
-      </ActionBar>
+          </ActionBar>
+        }
+      />
     </Screen>
   );
 }

@@ -26,7 +26,7 @@ export function LightningRound({
   const isPaused = round.countdown.resumedAtMs === null;
 
   return (
-    <Screen>
+    <Screen isColumn={isPaused}>
       <ScreenHeader
         title={t('lightning.scoreTitle', { score: round.score })}
         accent="yellow"

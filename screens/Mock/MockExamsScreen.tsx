@@ -65,21 +65,23 @@ export function MockExamsScreen({ navigation }: ScreenProps<'MockExams'>): React
   return (
     <Screen>
       <ScreenHeader title={t('common.area.mock')} accent="purple" onBack={navigation.goBack} />
-      <PaneRow>
-        {isTwoPane && <ScrollBody pane="left">{exams}</ScrollBody>}
-        <ListBody
-          pane={isTwoPane ? 'right' : undefined}
-          items={summaries}
-          header={listHeader}
-          empty={emptyState}
-          getKey={summary => summary.id}
-          renderItem={summary => (
-            <RowGroup>
-              <MockHistoryRow summary={summary} />
-            </RowGroup>
-          )}
-        />
-      </PaneRow>
+      <PaneRow
+        left={isTwoPane && <ScrollBody pane="left">{exams}</ScrollBody>}
+        right={
+          <ListBody
+            pane={isTwoPane ? 'right' : undefined}
+            items={summaries}
+            header={listHeader}
+            empty={emptyState}
+            getKey={summary => summary.id}
+            renderItem={summary => (
+              <RowGroup>
+                <MockHistoryRow summary={summary} />
+              </RowGroup>
+            )}
+          />
+        }
+      />
     </Screen>
   );
 }

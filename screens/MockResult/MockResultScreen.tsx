@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Card } from '../../components/Card';
 import { ActionBar } from '../../components/layout/ActionBar';
@@ -25,9 +25,6 @@ import { ReviewUnavailable } from './ReviewUnavailable';
 import { SectionScoresCard } from './SectionScoresCard';
 import { useSubmittedMock } from './useSubmittedMock';
 
-/** In a lower window the headline scrolls with the scores instead of filling the header. */
-const HEADER_HEADLINE_MIN_HEIGHT = 780;
-
 export function MockResultScreen({
   route,
   navigation,
@@ -35,17 +32,16 @@ export function MockResultScreen({
   const { attemptId, isJustSubmitted = false } = route.params;
   const { t } = useTranslation();
   const summary = useAppSelector(state => selectMockSummary(state, attemptId));
-  const { isTwoPane, hasLargeText } = useLayout();
-  const { height } = useWindowDimensions();
+  const { isTwoPane, isShort, isCramped } = useLayout();
   const mock = useSubmittedMock(attemptId);
   if (!summary) return null;
 
   const entries = mock.status === 'loaded' ? mock.entries : [];
   const missedEntries = entries.filter(entry => entry.isMissed);
   const hasMisses = summary.sectionScores.some(score => score.correct < MOCK_SECTION_SIZE);
-  const isHeadlineInHeader = !isTwoPane && !hasLargeText && height >= HEADER_HEADLINE_MIN_HEIGHT;
+  const isHeadlineInHeader = !isTwoPane && !isCramped;
   const headline = (
-    <View style={styles.headline}>
+    <View style={!isShort && styles.headline}>
       <ResultHeadline summary={summary} isJustSubmitted={isJustSubmitted} />
     </View>
   );
@@ -59,42 +55,48 @@ export function MockResultScreen({
       >
         {isHeadlineInHeader && headline}
       </ScreenHeader>
-      <PaneRow>
-        <ScrollBody pane={isTwoPane ? 'left' : undefined}>
-          {!isHeadlineInHeader && <Card>{headline}</Card>}
-          <SectionScoresCard scores={summary.sectionScores} />
-          <ReviewUnavailable mock={mock} />
-          <MissedUnits missedEntries={missedEntries} />
-          {isJustSubmitted && (
-            <TitledSection title={t('mock.result.readinessNow')}>
-              <ReadinessCard />
-            </TitledSection>
-          )}
-        </ScrollBody>
-        {isTwoPane && (
-          <ListBody
-            pane="right"
-            items={hasMisses ? missedEntries : entries}
-            getKey={entry => String(entry.number)}
-            renderItem={entry => <ReviewEntryCard entry={entry} />}
-          />
-        )}
-      </PaneRow>
-      <ActionBar>
-        <PillButton
-          variant="secondary"
-          title={t('mock.review.title')}
-          onPress={() => navigation.navigate('MockReview', { attemptId })}
-        />
-        {hasMisses ? (
-          <PillButton
-            title={t('mock.result.retryMissed')}
-            onPress={() => navigation.navigate('WeakSpots')}
-          />
-        ) : (
-          <PillButton title={t('common.done')} onPress={navigation.goBack} />
-        )}
-      </ActionBar>
+      <PaneRow
+        left={
+          <ScrollBody pane={isTwoPane ? 'left' : undefined}>
+            {!isHeadlineInHeader && <Card>{headline}</Card>}
+            <SectionScoresCard scores={summary.sectionScores} />
+            <ReviewUnavailable mock={mock} />
+            <MissedUnits missedEntries={missedEntries} />
+            {isJustSubmitted && (
+              <TitledSection title={t('mock.result.readinessNow')}>
+                <ReadinessCard />
+              </TitledSection>
+            )}
+          </ScrollBody>
+        }
+        right={
+          isTwoPane && (
+            <ListBody
+              pane="right"
+              items={hasMisses ? missedEntries : entries}
+              getKey={entry => String(entry.number)}
+              renderItem={entry => <ReviewEntryCard entry={entry} />}
+            />
+          )
+        }
+        footer={
+          <ActionBar>
+            <PillButton
+              variant="secondary"
+              title={t('mock.review.title')}
+              onPress={() => navigation.navigate('MockReview', { attemptId })}
+            />
+            {hasMisses ? (
+              <PillButton
+                title={t('mock.result.retryMissed')}
+                onPress={() => navigation.navigate('WeakSpots')}
+              />
+            ) : (
+              <PillButton title={t('common.done')} onPress={navigation.goBack} />
+            )}
+          </ActionBar>
+        }
+      />
     </Screen>
   );
 }

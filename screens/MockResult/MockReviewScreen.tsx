@@ -80,23 +80,27 @@ export function MockReviewScreen({ route, navigation }: ScreenProps<'MockReview'
       <ScreenHeader title={t('mock.review.title')} accent="purple" onBack={navigation.goBack}>
         <PillTabs choices={choices} value={filterName} accent="purple" onChange={setFilterName} />
       </ScreenHeader>
-      <PaneRow>
-        <ListBody
-          key={filterName}
-          pane={hasDetailPane ? 'left' : undefined}
-          items={entries}
-          empty={emptyState}
-          getKey={entry => String(entry.number)}
-          renderItem={entry =>
-            hasDetailPane ? renderRow(entry) : <ReviewEntryCard entry={entry} />
-          }
-        />
-        {hasDetailPane && (
-          <ScrollBody key={selectedEntry.number} pane="right">
-            <ReviewEntryCard entry={selectedEntry} />
-          </ScrollBody>
-        )}
-      </PaneRow>
+      <PaneRow
+        left={
+          <ListBody
+            key={filterName}
+            pane={hasDetailPane ? 'left' : undefined}
+            items={entries}
+            empty={emptyState}
+            getKey={entry => String(entry.number)}
+            renderItem={entry =>
+              hasDetailPane ? renderRow(entry) : <ReviewEntryCard entry={entry} />
+            }
+          />
+        }
+        right={
+          hasDetailPane && (
+            <ScrollBody key={selectedEntry.number} pane="right">
+              <ReviewEntryCard entry={selectedEntry} />
+            </ScrollBody>
+          )
+        }
+      />
     </Screen>
   );
 }

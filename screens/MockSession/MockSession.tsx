@@ -55,6 +55,7 @@ export function MockSession({ attempt, onSubmit }: Props): ReactElement {
   const grid = <QuestionGrid attempt={attempt} onOpen={openQuestion} />;
   const submitButton = (
     <PillButton
+      variant={unansweredCount > 0 ? 'secondary' : 'primary'}
       title={t('mock.submit')}
       onPress={unansweredCount > 0 ? () => setDialogName('confirmation') : onSubmit}
     />
@@ -102,42 +103,48 @@ export function MockSession({ attempt, onSubmit }: Props): ReactElement {
       >
         <StepBar fraction={1 - unansweredCount / total} text={position} accent="purple" />
       </ScreenHeader>
-      <PaneRow>
-        <ScrollBody key={currentIndex} pane={isTwoPane ? 'left' : undefined}>
-          <MockQuestion attempt={attempt} />
-        </ScrollBody>
-        {isTwoPane && (
-          <ScrollBody pane="right">
-            <Card>
-              {grid}
-              {submitButton}
-            </Card>
+      <PaneRow
+        left={
+          <ScrollBody key={currentIndex} pane={isTwoPane ? 'left' : undefined}>
+            <MockQuestion attempt={attempt} />
           </ScrollBody>
-        )}
-      </PaneRow>
-      <ActionBar
-        leading={
-          !isTwoPane && (
-            <RoundButton
-              icon={LayoutGridIcon}
-              label={t('mock.grid.title')}
-              onPress={() => setDialogName('grid')}
-            />
+        }
+        right={
+          isTwoPane && (
+            <ScrollBody pane="right">
+              <Card>
+                {grid}
+                {submitButton}
+              </Card>
+            </ScrollBody>
           )
         }
-      >
-        <PillButton
-          variant="secondary"
-          title={t('common.previous')}
-          disabled={currentIndex === 0}
-          onPress={() => openQuestion(currentIndex - 1)}
-        />
-        {number < total ? (
-          <PillButton title={t('common.next')} onPress={() => openQuestion(currentIndex + 1)} />
-        ) : (
-          <PillButton title={t('mock.finish')} onPress={() => setDialogName('grid')} />
-        )}
-      </ActionBar>
+        footer={
+          <ActionBar
+            leading={
+              !isTwoPane && (
+                <RoundButton
+                  icon={LayoutGridIcon}
+                  label={t('mock.grid.title')}
+                  onPress={() => setDialogName('grid')}
+                />
+              )
+            }
+          >
+            <PillButton
+              variant="secondary"
+              title={t('common.previous')}
+              disabled={currentIndex === 0}
+              onPress={() => openQuestion(currentIndex - 1)}
+            />
+            {number < total ? (
+              <PillButton title={t('common.next')} onPress={() => openQuestion(currentIndex + 1)} />
+            ) : (
+              <PillButton title={t('mock.finish')} onPress={() => setDialogName('grid')} />
+            )}
+          </ActionBar>
+        }
+      />
       {dialogName && <Dialog {...dialogs[dialogName]} onClose={() => setDialogName(null)} />}
     </Screen>
   );

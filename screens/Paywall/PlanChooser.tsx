@@ -2,11 +2,6 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Benefits } from './Benefits';
-import { OfferCard } from './OfferCard';
-import { StoreRequestNotice } from './StoreRequestNotice';
-import { useOffers } from './useOffers';
-import { useStoreRequest } from './useStoreRequest';
 import { AppText } from '../../components/AppText';
 import { ActionBar } from '../../components/layout/ActionBar';
 import { ScrollBody } from '../../components/layout/ScrollBody';
@@ -19,11 +14,18 @@ import { FREE_QUESTION_COUNT } from '../../domain/access';
 import type { Tier } from '../../domain/types/entitlement';
 import type { Plan } from '../../domain/types/storeAnswer';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useLayout } from '../../hooks/useLayout';
+import { Benefits } from './Benefits';
+import { OfferCard } from './OfferCard';
+import { StoreRequestNotice } from './StoreRequestNotice';
+import { useOffers } from './useOffers';
+import { useStoreRequest } from './useStoreRequest';
 
 /** The body and action bar of the Paywall for a learner who can still buy a plan. */
 export function PlanChooser({ activeTier }: { activeTier: Tier }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const { isCramped } = useLayout();
   const { result, reloadOffers } = useOffers();
   const { request, waitingKind, requestPurchase, requestRestore } = useStoreRequest();
   const [selectedPlan, setSelectedPlan] = useState<Plan>('monthly');
@@ -37,7 +39,8 @@ export function PlanChooser({ activeTier }: { activeTier: Tier }): ReactElement 
   return (
     <>
       <ScrollBody>
-        <Benefits />
+        {/* The price must be in view with the button that charges it. */}
+        {!isCramped && <Benefits />}
         {!result && <Spinner label={t('paywall.loadingPrices')} />}
         {selectedOffer && (
           <View role="radiogroup" aria-label={t('paywall.plan')}>
@@ -61,6 +64,7 @@ export function PlanChooser({ activeTier }: { activeTier: Tier }): ReactElement 
             message={t(`paywall.failure.${failureReason}`)}
           />
         )}
+        {isCramped && <Benefits />}
         {activeTier === 'monthly' && (
           <Notice accent="blue" message={t('paywall.cancelMonthlyNote')} />
         )}

@@ -91,26 +91,31 @@ export function PracticeScreen(): ReactElement {
       <ScreenHeader title={t('common.area.practice')} accent="blue">
         <SectionTabs {...sectionSelection} accent="blue" />
       </ScreenHeader>
-      <Panes left={overview} right={topics} />
-      <ActionBar>
-        {isLocked ? (
-          <PillButton
-            icon={LOCKED_STYLE.icon}
-            title={t('practice.unlock')}
-            onPress={() => navigation.navigate('Paywall')}
-          />
-        ) : (
-          <PillButton
-            title={
-              openCount > 0
-                ? t('practice.start', { count: Math.min(openCount, ROUND_SIZE) })
-                : t('practice.empty.title')
-            }
-            disabled={openCount === 0}
-            onPress={() => navigation.navigate('PracticeRound', filter)}
-          />
-        )}
-      </ActionBar>
+      <Panes
+        left={overview}
+        right={topics}
+        footer={
+          <ActionBar>
+            {isLocked ? (
+              <PillButton
+                icon={LOCKED_STYLE.icon}
+                title={t('practice.unlock')}
+                onPress={() => navigation.navigate('Paywall')}
+              />
+            ) : (
+              <PillButton
+                title={
+                  openCount > 0
+                    ? t('practice.start', { count: Math.min(openCount, ROUND_SIZE) })
+                    : t('practice.empty.title')
+                }
+                disabled={openCount === 0}
+                onPress={() => navigation.navigate('PracticeRound', filter)}
+              />
+            )}
+          </ActionBar>
+        }
+      />
     </Screen>
   );
 }

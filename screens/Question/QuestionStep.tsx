@@ -126,14 +126,16 @@ export function QuestionStep({ question, mode, title, progress, onNext }: Props)
             </Card>
           )
         }
+        footer={
+          <ActionBar>
+            <PillButton
+              title={t('common.next')}
+              disabled={!isAnswered}
+              onPress={() => onNext({ question, optionOrder, chosenIndex, verdict })}
+            />
+          </ActionBar>
+        }
       />
-      <ActionBar>
-        <PillButton
-          title={t('common.next')}
-          disabled={!isAnswered}
-          onPress={() => onNext({ question, optionOrder, chosenIndex, verdict })}
-        />
-      </ActionBar>
     </Screen>
   );
 }

@@ -38,21 +38,25 @@ export function ReferenceScreen({ route, navigation, state, onChange }: Props): 
   return (
     <Screen>
       <ScreenHeader title={t('common.area.reference')} accent="blue" actions={<SearchButton />} />
-      <PaneRow>
-        <ScrollBody pane={isTwoPane ? 'left' : undefined}>
-          <PageList
-            selectedId={isTwoPane ? shownId : undefined}
-            onSelect={pageId =>
-              isTwoPane
-                ? navigation.setParams({ pageId })
-                : navigation.navigate('ReferencePage', { pageId })
-            }
-          />
-        </ScrollBody>
-        {isTwoPane && (
-          <PageBody pageId={shownId} pane="right" state={state} onChange={handleChange} />
-        )}
-      </PaneRow>
+      <PaneRow
+        left={
+          <ScrollBody pane={isTwoPane ? 'left' : undefined}>
+            <PageList
+              selectedId={isTwoPane ? shownId : undefined}
+              onSelect={pageId =>
+                isTwoPane
+                  ? navigation.setParams({ pageId })
+                  : navigation.navigate('ReferencePage', { pageId })
+              }
+            />
+          </ScrollBody>
+        }
+        right={
+          isTwoPane && (
+            <PageBody pageId={shownId} pane="right" state={state} onChange={handleChange} />
+          )
+        }
+      />
     </Screen>
   );
 }

@@ -37,8 +37,8 @@ it('shows four separate section scores in the result', async () => {
 
   await submitIncompleteMock();
 
-  expect(screen.getByText('Core').parent).toHaveTextContent(/1\/25 · 4%/);
-  expect(screen.getByText('Type I').parent).toHaveTextContent(/2\/25 · 8%/);
-  expect(screen.getByText('Type II').parent).toHaveTextContent(/3\/25 · 12%/);
-  expect(screen.getByText('Type III').parent).toHaveTextContent(/4\/25 · 16%/);
+  expect(screen.getAllByText('Core')[0].parent).toHaveTextContent(/1\/25 · 4%/);
+  expect(screen.getAllByText('Type I')[0].parent).toHaveTextContent(/2\/25 · 8%/);
+  expect(screen.getAllByText('Type II')[0].parent).toHaveTextContent(/3\/25 · 12%/);
+  expect(screen.getAllByText('Type III')[0].parent).toHaveTextContent(/4\/25 · 16%/);
 });
