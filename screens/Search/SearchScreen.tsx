@@ -3,23 +3,23 @@ import { type ReactElement, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { SearchField } from './SearchField';
-import { SearchResults } from './SearchResults';
-import { selectSearchIndex } from './selectSearchIndex';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { ScrollBody } from '../../components/layout/ScrollBody';
+import { Spinner } from '../../components/Spinner';
 import { Row } from '../../components/Stack';
 import { StateMessage } from '../../components/StateMessage';
 import { PillLink } from '../../components/StatusPill';
 import type { ScreenProps } from '../../navigation/types';
-import { useAppSelector } from '../../store/hooks';
+import { SearchField } from './SearchField';
+import { SearchResults } from './SearchResults';
+import { useSearchIndex } from './useSearchIndex';
+
+const MIN_QUERY_LENGTH = 2;
 
 export function SearchScreen({ navigation }: ScreenProps<'Search'>): ReactElement {
   const { t } = useTranslation();
-  // The first render skips the index, so that building it does not delay the screen's transition.
-  const isMounted = useDeferredValue(true, false);
-  const index = useAppSelector(state => (isMounted ? selectSearchIndex(state) : null));
+  const index = useSearchIndex();
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query.trim());
   const examples = Object.values(t('reference.search.examples', { returnObjects: true }));
@@ -34,7 +34,7 @@ export function SearchScreen({ navigation }: ScreenProps<'Search'>): ReactElemen
           onChange={setQuery}
         />
       </ScreenHeader>
-      {!index || deferredQuery === '' ? (
+      {deferredQuery.length < MIN_QUERY_LENGTH ? (
         <ScrollBody>
           <StateMessage
             icon={SearchIcon}
@@ -49,8 +49,10 @@ export function SearchScreen({ navigation }: ScreenProps<'Search'>): ReactElemen
             </Row>
           </StateMessage>
         </ScrollBody>
-      ) : (
+      ) : index ? (
         <SearchResults index={index} query={deferredQuery} />
+      ) : (
+        <Spinner label={t('common.loading')} />
       )}
     </Screen>
   );

@@ -7,6 +7,8 @@ import {
   tokenizeQuery,
 } from '../../domain/reference/searchTokens';
 
+const DOCUMENTS_PER_STEP = 5;
+
 const MIN_FUZZY_LENGTH = 4;
 const MAX_EDITS_PER_CHARACTER = 0.25;
 
@@ -28,7 +30,8 @@ export type SearchHit = Pick<SearchDocument, 'id' | 'item' | 'isLocked'> & {
   tokens: string[];
 };
 
-export function buildSearchIndex(documents: readonly SearchDocument[]): SearchIndex {
+/** Indexes in short steps, so that the screen's transition and typing stay smooth meanwhile. */
+export async function buildSearchIndex(documents: readonly SearchDocument[]): Promise<SearchIndex> {
   const index = new MiniSearch<SearchDocument>({
     fields: ['title', 'body'],
     storeFields: ['item', 'isLocked'],
@@ -42,12 +45,14 @@ export function buildSearchIndex(documents: readonly SearchDocument[]): SearchIn
       },
     },
   });
-  index.addAll(documents);
+  await index.addAllAsync(documents, { chunkSize: DOCUMENTS_PER_STEP });
   return index;
 }
 
 /** Returns the queries to try for `token`, from the strictest to the most tolerant. */
 function listTokenQueries(token: string): Query[] {
+  // As a prefix, one character matches most documents.
+  if (token.length === 1) return [token];
   const prefixQuery = { queries: [token], prefix: true };
   // "r22" is not a misspelling of "r32", and "r12" must not find "r123".
   if (/\d/.test(token) || token.length < MIN_FUZZY_LENGTH) return [token, prefixQuery];
@@ -70,9 +75,13 @@ function isExactTerm(item: SearchItem, tokens: string[]): boolean {
 /** Returns the documents that match every token of `query`, best first. */
 export function findHits(index: SearchIndex, query: string): SearchHit[] {
   const tokens = tokenizeQuery(query);
-  const queries = tokens.map(
-    token => listTokenQueries(token).find(candidate => index.search(candidate).length > 0) ?? token,
-  );
+  const queries = tokens.flatMap(token => {
+    const tokenQuery = listTokenQueries(token).find(
+      candidate => index.search(candidate).length > 0,
+    );
+    // The first letter of the next word must not empty the results while it is being typed.
+    return tokenQuery ?? (token.length === 1 ? [] : token);
+  });
   const hits = index
     .search({ queries, combineWith: 'AND' })
     .map(({ id, item, isLocked, terms }) => ({ id, item, isLocked, tokens: terms }));

@@ -8,6 +8,7 @@ import {
   queryHeading,
   queryPaywall,
 } from '../support/actions';
+import { advanceTime } from '../support/device';
 import { WRONG_OPTION } from '../support/fixturePack';
 import { launchApp, launchPaidApp } from '../support/launchApp';
 import { openReferencePage, typeText } from '../support/referenceActions';
@@ -15,6 +16,8 @@ import { openReferencePage, typeText } from '../support/referenceActions';
 async function submitQuery(query: string) {
   await openReferencePage('Search');
   await typeText('Word, number or refrigerant', query);
+  // The index is built in steps, on timers.
+  await advanceTime(1000);
 }
 
 it('opens from Learn', async () => {
