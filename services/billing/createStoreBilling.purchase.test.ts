@@ -147,21 +147,43 @@ describe('App Store outcomes', () => {
     expect(await billing.purchase(PRODUCT_IDS.lifetime)).toMatchObject({ status: 'purchased' });
   });
 
-  it('does not report an expired transaction as a purchase', async () => {
+  it.each([{}, undefined])(
+    'refuses an expired transaction with renewalInfo %j',
+    async renewalInfo => {
+      const { billing, native } = createStubbedBilling('appStore');
+      native.launchPurchase.mockResolvedValue({
+        outcome: 'completed',
+        purchases: [
+          {
+            productId: PRODUCT_IDS.monthly,
+            state: 'purchased',
+            expirationMs: Date.now() - 1,
+            renewalInfo,
+          },
+        ],
+      });
+
+      expect(await billing.purchase(PRODUCT_IDS.monthly)).toMatchObject({ reason: 'refused' });
+    },
+  );
+
+  it('grants a listed renewal when the sheet returns the expired period', async () => {
     const { billing, native } = createStubbedBilling('appStore');
+    const monthly = { productId: PRODUCT_IDS.monthly, state: 'purchased' } as const;
+    const renewedExpirationMs = Date.now() + 60_000;
     native.launchPurchase.mockResolvedValue({
       outcome: 'completed',
-      purchases: [
-        {
-          productId: PRODUCT_IDS.monthly,
-          state: 'purchased',
-          expirationMs: Date.now() - 1,
-          renewalInfo: {},
-        },
-      ],
+      purchases: [{ ...monthly, expirationMs: Date.now() - 1 }],
+    });
+    native.getPurchases.mockResolvedValue({
+      online: true,
+      purchases: [{ ...monthly, expirationMs: renewedExpirationMs }],
     });
 
-    expect(await billing.purchase(PRODUCT_IDS.monthly)).toMatchObject({ reason: 'refused' });
+    expect(await billing.purchase(PRODUCT_IDS.monthly)).toMatchObject({
+      status: 'purchased',
+      answer: { monthlyExpiresAtMs: renewedExpirationMs },
+    });
   });
 });
 

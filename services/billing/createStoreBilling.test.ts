@@ -1,6 +1,7 @@
 import { PRODUCT_IDS, STORE_TIMEOUT_MS } from './BillingService';
 import { createStoreBilling } from './createStoreBilling';
 import { createStoreError } from './storeErrors';
+import type { NativePurchaseList } from '../../modules/store-billing/StoreBillingModule';
 import {
   createStubbedBilling,
   LIFETIME_PURCHASE,
@@ -9,6 +10,15 @@ import {
 
 const EMPTY_LIST = { online: true, purchases: [] };
 const CANCELLATION = createStoreError('ERR_STORE_CANCELLED', 'StoreKit threw userCancelled');
+
+function buildMonthlyList(expirationMs: number): NativePurchaseList {
+  return {
+    online: true,
+    purchases: [
+      { productId: PRODUCT_IDS.monthly, state: 'purchased', expirationMs, renewalInfo: {} },
+    ],
+  };
+}
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
@@ -50,6 +60,16 @@ describe('getOffers', () => {
     native.loadProduct.mockResolvedValueOnce({ online: true, price: null });
 
     expect(await billing.getOffers()).toMatchObject({ offers: [{ plan: 'lifetime' }] });
+  });
+
+  it.each([
+    ['ERR_STORE_UNAVAILABLE', { status: 'loaded', offers: [{ plan: 'lifetime' }] }],
+    ['ERR_STORE_UNREACHABLE', { status: 'failed', reason: 'unreachable' }],
+  ] as const)('with %s for the subscription alone resolves to %j', async (code, expectedResult) => {
+    const { billing, native } = createStubbedBilling('playStore');
+    native.loadProduct.mockRejectedValueOnce(createStoreError(code, 'Rejected'));
+
+    expect(await billing.getOffers()).toMatchObject(expectedResult);
   });
 
   it.each([
@@ -112,6 +132,35 @@ describe('getEntitlement', () => {
       });
     },
   );
+
+  it('discards the expired period of a check that began before a renewal', async () => {
+    const { billing, native } = createStubbedBilling('appStore');
+    native.getPurchases
+      .mockReturnValueOnce(resolveAfterDelay(1_000, buildMonthlyList(Date.now() - 60_000)))
+      .mockResolvedValue(buildMonthlyList(Date.now() + 60_000));
+
+    const staleResult = billing.getEntitlement();
+    await billing.getEntitlement();
+    await jest.runAllTimersAsync();
+
+    expect(await staleResult).toMatchObject({ answer: { monthly: 'unknown' } });
+  });
+
+  it('reports a renewal although a concurrent check granted the previous period', async () => {
+    const { billing, native } = createStubbedBilling('appStore');
+    const renewedExpirationMs = Date.now() + 120_000;
+    native.getPurchases
+      .mockResolvedValueOnce(buildMonthlyList(Date.now() + 60_000))
+      .mockReturnValue(resolveAfterDelay(1_000, buildMonthlyList(renewedExpirationMs)));
+
+    void billing.getEntitlement();
+    const result = billing.getEntitlement();
+    await jest.runAllTimersAsync();
+
+    expect(await result).toMatchObject({
+      answer: { monthly: 'owned', monthlyExpiresAtMs: renewedExpirationMs },
+    });
+  });
 
   it('reports an empty list requested after a grant', async () => {
     const { billing } = createStubbedBilling('playStore');

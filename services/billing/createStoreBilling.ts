@@ -15,7 +15,10 @@ import { createFailure, createStoreError, hasErrorCode } from './storeErrors';
 import { applyStoreTimeout, notifyWhenOverdue } from './storeTimeout';
 import { keepOwnedPlans } from '../../domain/entitlementMerge';
 import type { Plan, StoreAnswer } from '../../domain/types/storeAnswer';
-import type { StoreBillingModule } from '../../modules/store-billing/StoreBillingModule';
+import type {
+  NativeSheetResult,
+  StoreBillingModule,
+} from '../../modules/store-billing/StoreBillingModule';
 
 const PLANS: Plan[] = ['monthly', 'lifetime'];
 const APP_STORE_SUBSCRIPTIONS_URL = 'https://apps.apple.com/account/subscriptions';
@@ -45,6 +48,13 @@ function hasActivePlan(answer: StoreAnswer): boolean {
   return PLANS.some(plan => isPlanActive(answer, plan));
 }
 
+/** Returns `staleAnswer` with every status that would end or shorten `grant` marked `unknown`. */
+function preserveGrant(staleAnswer: StoreAnswer, grant: StoreAnswer): StoreAnswer {
+  const answer = keepOwnedPlans(staleAnswer);
+  const isEarlierPeriod = (answer.monthlyExpiresAtMs ?? Infinity) < (grant.monthlyExpiresAtMs ?? 0);
+  return isEarlierPeriod ? { ...answer, monthly: 'unknown' } : answer;
+}
+
 function convertPromptError(error: unknown): BillingFailure | { status: 'cancelled' } {
   if (hasErrorCode(error, 'ERR_STORE_CANCELLED')) return { status: 'cancelled' };
   return createFailure(error);
@@ -56,7 +66,7 @@ function adaptNativeModule(
 ): BillingService {
   let isPurchaseRunning = false;
   // Orders checks against grants. A timestamp cannot, because the wall clock can move backward.
-  let grantCount = 0;
+  let latestGrant: StoreAnswer | null = null;
 
   async function queryOwnership(): Promise<StoreAnswer> {
     const purchaseList = await applyStoreTimeout(
@@ -70,11 +80,22 @@ function adaptNativeModule(
   }
 
   async function getEntitlement(): Promise<EntitlementResult> {
-    const initialGrantCount = grantCount;
-    const answer = await queryOwnership();
-    const isStale = grantCount !== initialGrantCount;
-    if (hasActivePlan(answer)) grantCount += 1;
-    return { status: 'answered', answer: isStale ? keepOwnedPlans(answer) : answer };
+    const initialGrant = latestGrant;
+    let answer = await queryOwnership();
+    if (latestGrant && latestGrant !== initialGrant) answer = preserveGrant(answer, latestGrant);
+    if (hasActivePlan(answer)) latestGrant = answer;
+    return { status: 'answered', answer };
+  }
+
+  async function getSheetAnswer(sheetResult: NativeSheetResult): Promise<StoreAnswer> {
+    if (sheetResult.outcome !== 'completed') return queryOwnership();
+    const { purchases } = sheetResult;
+    const nowMs = getTimeMs();
+    // StoreKit can return an unfinished, expired transaction as a success, with no payment.
+    if (purchases.some(({ expirationMs = Infinity }) => expirationMs <= nowMs)) {
+      return queryOwnership();
+    }
+    return buildStoreAnswer(nativeModule.store, { online: true, purchases }, nowMs);
   }
 
   async function purchasePlan(plan: Plan, onOverdue?: () => void): Promise<PurchaseResult> {
@@ -88,12 +109,9 @@ function adaptNativeModule(
     const sheetResult = await notifyWhenOverdue(sheetRequest, remainingMs, onOverdue);
     if (sheetResult.outcome === 'pending') return { status: 'pending' };
 
-    const answer =
-      sheetResult.outcome === 'completed'
-        ? buildStoreAnswer(nativeModule.store, { ...sheetResult, online: true }, getTimeMs())
-        : await queryOwnership();
+    const answer = await getSheetAnswer(sheetResult);
     if (isPlanActive(answer, plan)) {
-      grantCount += 1;
+      latestGrant = answer;
       return { status: 'purchased', answer };
     }
     if (answer[plan] === 'pending') return { status: 'pending' };
@@ -125,7 +143,7 @@ function adaptNativeModule(
     const syncFailure = await syncPurchases(onOverdue);
     const answer = await queryOwnership();
     if (hasActivePlan(answer)) {
-      grantCount += 1;
+      latestGrant = answer;
       return { status: 'restored', answer };
     }
     // Precedes syncFailure, because AppStore.sync() can report a cancellation when offline.

@@ -1,10 +1,23 @@
 import { type Offer, PRODUCT_IDS } from './BillingService';
-import { createStoreError } from './storeErrors';
+import { createStoreError, hasErrorCode } from './storeErrors';
 import { applyStoreTimeout } from './storeTimeout';
 import type { Plan } from '../../domain/types/storeAnswer';
-import type { StoreBillingModule } from '../../modules/store-billing/StoreBillingModule';
+import type {
+  NativeProduct,
+  StoreBillingModule,
+} from '../../modules/store-billing/StoreBillingModule';
 
 const PLAY_BASE_PLAN_IDS: Record<Plan, string | null> = { monthly: 'monthly', lifetime: null };
+
+async function loadProduct(nativeModule: StoreBillingModule, plan: Plan): Promise<NativeProduct> {
+  try {
+    return await nativeModule.loadProduct(PRODUCT_IDS[plan], PLAY_BASE_PLAN_IDS[plan]);
+  } catch (error) {
+    // A device that does not support subscriptions can still buy the one-time product.
+    if (hasErrorCode(error, 'ERR_STORE_UNAVAILABLE')) return { online: true };
+    throw error;
+  }
+}
 
 /** Resolves to the offers that the store has for `plans`. Rejects when it has none. */
 export async function loadOffers(
@@ -13,7 +26,7 @@ export async function loadOffers(
 ): Promise<Offer[]> {
   const requests = plans.map(async plan => ({
     plan,
-    ...(await nativeModule.loadProduct(PRODUCT_IDS[plan], PLAY_BASE_PLAN_IDS[plan])),
+    ...(await loadProduct(nativeModule, plan)),
   }));
   const products = await applyStoreTimeout(Promise.all(requests));
   const offers = products.flatMap(({ plan, price }) =>
