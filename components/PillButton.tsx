@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 
 import { Icon } from './Icon';
 import { getToneColor, type Tone } from '../consts/tones';
+import { useDoubleTapGuard } from '../hooks/useDoubleTapGuard';
 import { usePalette } from '../hooks/usePalette';
 
 type Variant = 'primary' | 'secondary' | 'destructive';
@@ -35,6 +36,7 @@ export function PillButton({
   loading,
 }: Props): ReactElement {
   const palette = usePalette();
+  const pressHandlers = useDoubleTapGuard(onPress, title);
   const fills = {
     primary: palette.primary,
     secondary: palette.card,
@@ -49,7 +51,7 @@ export function PillButton({
       aria-label={label}
       title={title}
       icon={icon && <Icon icon={icon} tone={tone} size={18} />}
-      onPress={() => onPress()}
+      {...pressHandlers}
       disabled={disabled}
       loading={loading}
       loadingProps={{ color, 'aria-label': label }}

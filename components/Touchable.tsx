@@ -7,14 +7,21 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-type Props = Omit<PressableProps, 'style'> & { style?: StyleProp<ViewStyle> };
+import { useDoubleTapGuard } from '../hooks/useDoubleTapGuard';
+
+type Props = Omit<PressableProps, 'style' | 'onPress' | 'onPressIn'> & {
+  style?: StyleProp<ViewStyle>;
+  onPress?: () => void;
+};
 
 /** A button-role surface that dims while it is pressed. */
-export function Touchable({ style, ...pressableProps }: Props): ReactElement {
+export function Touchable({ style, onPress, ...pressableProps }: Props): ReactElement {
+  const pressHandlers = useDoubleTapGuard(onPress);
   return (
     <Pressable
       role="button"
       style={({ pressed }) => [style, pressed && styles.pressed]}
+      {...pressHandlers}
       {...pressableProps}
     />
   );

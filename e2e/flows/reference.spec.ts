@@ -10,7 +10,7 @@ test('the chart looks up a pressure and a vacuum', async ({ app, page }) => {
   await expect(page.getByTestId('lookup-result')).toContainText('121.4 psig');
 
   await app.pressButton('Refrigerant: R-22');
-  await app.getControl('radio', 'R-123').click();
+  await app.clickControl(app.getControl('radio', 'R-123'));
   await temperatureField.fill(' 40,0 ');
   await expect(page.getByTestId('lookup-result')).toContainText('18.1 in. Hg vacuum');
 });

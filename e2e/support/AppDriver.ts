@@ -1,10 +1,11 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 import { bundledQuestions } from '../../content/bundledQuestions';
 import type { ScenarioName } from '../../dev/scenarios';
 import type { Question } from '../../domain/types/content';
 import type { MockExamId } from '../../domain/types/mock';
 import type { Locale } from '../../domain/types/settings';
+import { DOUBLE_TAP_DISTANCE, DOUBLE_TAP_TIMEOUT_MS } from '../../hooks/useDoubleTapGuard';
 import { createI18n } from '../../locales/createI18n';
 
 type Role = Parameters<Page['getByRole']>[0];
@@ -24,6 +25,7 @@ export class AppDriver {
   readonly t;
   /** Set by a test that provokes a fault which the app is meant to log. */
   expectedLog: RegExp | undefined;
+  private lastClickPoint = { x: Infinity, y: Infinity };
 
   constructor(
     readonly page: Page,
@@ -51,18 +53,29 @@ export class AppDriver {
       .evaluate(element => element.scrollIntoView());
   }
 
+  /** Waits first when the app would take the click for the second tap of a double tap. */
+  async clickControl(control: Locator) {
+    await control.scrollIntoViewIfNeeded();
+    const box = (await control.boundingBox())!;
+    const point = { x: box.x + box.width / 2, y: box.y + box.height / 2 };
+    const distance = Math.hypot(point.x - this.lastClickPoint.x, point.y - this.lastClickPoint.y);
+    if (distance <= DOUBLE_TAP_DISTANCE) await this.page.waitForTimeout(DOUBLE_TAP_TIMEOUT_MS);
+    await control.click();
+    this.lastClickPoint = point;
+  }
+
   /** An open dialog is last in the document, so its button wins over one of the same name. */
   async pressButton(name: Name) {
-    await this.getControl('button', name).last().click();
+    await this.clickControl(this.getControl('button', name).last());
   }
 
   /** Presses the first row or tile whose title is `title`. */
   async pressRow(title: string, role: Role = 'button') {
-    await this.getControl(role, matchPrefix(title)).first().click();
+    await this.clickControl(this.getControl(role, matchPrefix(title)).first());
   }
 
   async pressTab(name: Name) {
-    await this.getControl('tab', name).click();
+    await this.clickControl(this.getControl('tab', name));
   }
 
   async openTab(area: 'home' | 'learn' | 'practice' | 'reference' | 'progress') {
@@ -100,7 +113,7 @@ export class AppDriver {
   async answerQuestion(isCorrect = true) {
     const question = await this.getShownQuestion();
     const chosenIndex = (question.correctIndex + (isCorrect ? 0 : 1)) % question.options.length;
-    await this.getControl('radio', question.options[chosenIndex]).click();
+    await this.clickControl(this.getControl('radio', question.options[chosenIndex]));
     return { question, chosenIndex };
   }
 
@@ -119,7 +132,9 @@ export class AppDriver {
       await this.answerQuestion(isCorrect);
     } else {
       const isTrue = proposedAnswer === question.options[question.correctIndex];
-      await this.getControl('radio', this.t(`lightning.${isTrue === isCorrect}`)).click();
+      await this.clickControl(
+        this.getControl('radio', this.t(`lightning.${isTrue === isCorrect}`)),
+      );
     }
     await expect(this.getStem()).not.toHaveText(question.stem);
   }

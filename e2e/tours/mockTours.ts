@@ -15,7 +15,7 @@ export const mockTours: Record<string, Tour> = {
 
     const gridButton = app.getControl('button', t('mock.grid.title'));
     if (await gridButton.isVisible()) {
-      await gridButton.click();
+      await app.clickControl(gridButton);
       await capture('grid');
     }
     await app.pressButton(t('mock.submit'));
