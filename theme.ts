@@ -1,7 +1,7 @@
 import { DarkTheme, DefaultTheme, type Theme } from '@react-navigation/native';
 import { createTheme, type CreateThemeOptions, type ThemeMode } from '@rneui/themed';
 
-import { DIALOG_MAX_WIDTH, MIN_TOUCH_SIZE, radii, spacing } from './consts/layout';
+import { MIN_TOUCH_SIZE, radii, spacing } from './consts/layout';
 import { darkPalette, lightPalette, type Palette } from './consts/palette';
 import { fonts, textStyles } from './consts/typography';
 
@@ -24,21 +24,6 @@ function createComponentTheme(mode: ThemeMode, palette: Palette): CreateThemeOpt
         titleStyle: { ...textStyles.heading, lineHeight: 19, flexShrink: 1, paddingVertical: 0 },
         disabledStyle: { backgroundColor: palette.muted, borderColor: palette.muted },
         disabledTitleStyle: { color: palette.secondaryText },
-      },
-      Overlay: {
-        animationType: 'fade',
-        statusBarTranslucent: true,
-        navigationBarTranslucent: true,
-        supportedOrientations: ['portrait', 'portrait-upside-down', 'landscape'],
-        backdropStyle: { backgroundColor: palette.scrim },
-        pressableProps: { accessible: false, tabIndex: -1 },
-        overlayStyle: {
-          backgroundColor: palette.card,
-          borderRadius: radii.dialog,
-          maxWidth: DIALOG_MAX_WIDTH,
-          flexShrink: 1,
-          padding: 0,
-        },
       },
       Input: {
         placeholderTextColor: palette.secondaryText,

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, StyleSheet } from 'react-native';
 
 import { ContentWidthContext } from '../../hooks/useGutters';
 import { usePalette } from '../../hooks/usePalette';
@@ -14,7 +14,14 @@ export function Screen({ isColumn, children }: Props): ReactElement {
   const { page } = usePalette();
   return (
     <ContentWidthContext value={isColumn ? 'column' : 'panes'}>
-      <View style={[styles.screen, { backgroundColor: page }]}>{children}</View>
+      {/* Edge-to-edge Android does not resize the window. On iOS the scroll views inset themselves. */}
+      <KeyboardAvoidingView
+        behavior="padding"
+        enabled={Platform.OS === 'android'}
+        style={[styles.screen, { backgroundColor: page }]}
+      >
+        {children}
+      </KeyboardAvoidingView>
     </ContentWidthContext>
   );
 }

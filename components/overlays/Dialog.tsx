@@ -1,16 +1,19 @@
-import { Overlay } from '@rneui/themed';
 import XIcon from 'lucide-react-native/icons/x';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import { ScrollView, type ScrollViewInstance, StyleSheet, TextInput, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { spacing } from '../../consts/layout';
+import { ModalLayer } from './ModalLayer';
+import { DIALOG_MAX_WIDTH, radii, spacing } from '../../consts/layout';
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { useLayout } from '../../hooks/useLayout';
+import { usePalette } from '../../hooks/usePalette';
 import { AppText } from '../AppText';
 import { RoundButton } from '../RoundButton';
 import { Row } from '../Stack';
+
+const FIELD_LABEL_HEIGHT = 24;
 
 type Props = {
   title: string;
@@ -22,54 +25,80 @@ type Props = {
   children: ReactNode;
 };
 
-/** A modal dialog, open while it is mounted. The scrim and Android's back button close it. */
-export function Dialog({ title, isSheet, onClose, footer, children }: Props): ReactElement {
+function scrollToFocusedField(scrollView: ScrollViewInstance | null): void {
+  const contentView = scrollView?.getInnerViewRef();
+  if (!scrollView || !contentView) return;
+  TextInput.State.currentlyFocusedInput()?.measureLayout(contentView, (_, fieldTop) =>
+    scrollView.scrollTo({ y: fieldTop - FIELD_LABEL_HEIGHT, animated: false }),
+  );
+}
+
+function DialogPanel({ title, isSheet, onClose, footer, children }: Props): ReactElement {
   const { t } = useTranslation();
+  const { card } = usePalette();
   const insets = useSafeAreaInsets();
-  const isMotionReduced = useReducedMotion();
-  const { height } = useWindowDimensions();
-  const { isSpacious } = useLayout();
-  const frameStyle =
-    isSheet && !isSpacious
-      ? {
-          ...styles.sheet,
-          maxHeight: height - insets.top - spacing.md,
-          paddingBottom: insets.bottom,
-        }
-      : {
-          ...styles.dialog,
-          marginTop: insets.top + spacing.sm,
-          marginBottom: insets.bottom + spacing.sm,
-        };
+  const { isShort, isSpacious } = useLayout();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const scrollViewRef = useRef<ScrollViewInstance>(null);
+
+  useEffect(() => {
+    if (isKeyboardVisible) scrollToFocusedField(scrollViewRef.current);
+  }, [isKeyboardVisible, isShort]);
+
+  const isDocked = isSheet && !isSpacious;
+  // Above a landscape keyboard, only the field and the footer fit.
+  const hasHeader = !(isShort && isKeyboardVisible);
+  const bottomInset = isKeyboardVisible ? 0 : insets.bottom;
+  const panelStyle = isDocked
+    ? { ...styles.sheet, marginTop: insets.top + spacing.md, paddingBottom: bottomInset }
+    : {
+        ...styles.dialog,
+        marginTop: insets.top + spacing.sm,
+        marginBottom: bottomInset + spacing.sm,
+      };
 
   return (
-    <Overlay
-      isVisible
-      aria-label={title}
-      animationType={isMotionReduced ? 'none' : 'fade'}
-      onBackdropPress={onClose}
-      overlayStyle={frameStyle}
-    >
-      <Row spread style={styles.header}>
-        <AppText role="heading" variant="stem">
-          {title}
-        </AppText>
-        <RoundButton icon={XIcon} label={t('common.close')} onPress={onClose} />
-      </Row>
-      <ScrollView
-        tabIndex={0}
-        keyboardShouldPersistTaps="handled"
-        style={styles.scrollView}
-        contentContainerStyle={styles.content}
+    <View style={[styles.container, isDocked && styles.dockedContainer]}>
+      <View
+        // A flattened view is not the native parent of its children, so it gets no escape gesture.
+        collapsable={false}
+        onAccessibilityEscape={onClose}
+        style={[styles.panel, { backgroundColor: card }, panelStyle]}
       >
-        {children}
-      </ScrollView>
-      {footer && <View style={styles.content}>{footer}</View>}
-    </Overlay>
+        {hasHeader && (
+          <Row spread style={styles.header}>
+            <AppText role="heading" variant="stem">
+              {title}
+            </AppText>
+            <RoundButton icon={XIcon} label={t('common.close')} onPress={onClose} />
+          </Row>
+        )}
+        <ScrollView
+          ref={scrollViewRef}
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          style={styles.scrollView}
+          contentContainerStyle={styles.content}
+        >
+          {children}
+        </ScrollView>
+        {footer && <View style={styles.content}>{footer}</View>}
+      </View>
+    </View>
+  );
+}
+
+/** A modal dialog, open while it is mounted. The scrim and Android's back button close it. */
+export function Dialog(props: Props): ReactElement {
+  return (
+    <ModalLayer label={props.title} onClose={props.onClose}>
+      <DialogPanel {...props} />
+    </ModalLayer>
   );
 }
 
 const styles = StyleSheet.create({
+  container: { alignItems: 'center', flex: 1, justifyContent: 'center', pointerEvents: 'box-none' },
   content: {
     gap: spacing.md,
     paddingBottom: spacing.lg,
@@ -77,12 +106,9 @@ const styles = StyleSheet.create({
     paddingTop: spacing.xs,
   },
   dialog: { width: '92%' },
+  dockedContainer: { justifyContent: 'flex-end' },
   header: { paddingBottom: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.md },
+  panel: { borderRadius: radii.dialog, flexShrink: 1, maxWidth: DIALOG_MAX_WIDTH },
   scrollView: { flexGrow: 0 },
-  sheet: {
-    borderBottomLeftRadius: 0,
-    borderBottomRightRadius: 0,
-    marginTop: 'auto',
-    width: '100%',
-  },
+  sheet: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0, width: '100%' },
 });

@@ -1,13 +1,13 @@
 import { createSelector } from '@reduxjs/toolkit';
 import LanguagesIcon from 'lucide-react-native/icons/languages';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TermSheet } from './TermSheet';
+import { useSheetSetter } from '../../components/overlays/SheetProvider';
 import { Row } from '../../components/Stack';
 import { PillLink } from '../../components/StatusPill';
 import { buildGlossaryIndex, findUsedTerms } from '../../domain/reference/glossary';
-import type { GlossaryTerm } from '../../domain/reference/types';
 import { useAppSelector } from '../../store/hooks';
 import { selectCatalog } from '../../store/selectors/base';
 
@@ -21,7 +21,7 @@ type Props = { text: string; maxCount: number };
 export function TermLinks({ text, maxCount }: Props): ReactElement | null {
   const { t } = useTranslation();
   const glossaryIndex = useAppSelector(selectGlossaryIndex);
-  const [openTerm, setOpenTerm] = useState<GlossaryTerm | null>(null);
+  const setSheet = useSheetSetter();
   const terms = findUsedTerms(glossaryIndex, text).slice(0, maxCount);
   if (terms.length === 0) return null;
 
@@ -34,10 +34,9 @@ export function TermLinks({ text, maxCount }: Props): ReactElement | null {
           accent="purple"
           text={term.term.en}
           label={t('reference.glossary.termLabel', { term: term.term.en })}
-          onPress={() => setOpenTerm(term)}
+          onPress={() => setSheet(<TermSheet term={term} onClose={() => setSheet(null)} />)}
         />
       ))}
-      {openTerm && <TermSheet term={openTerm} onClose={() => setOpenTerm(null)} />}
     </Row>
   );
 }

@@ -1,10 +1,11 @@
 import ScaleIcon from 'lucide-react-native/icons/scale';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../components/AppText';
 import { LinkButton } from '../../components/LinkButton';
 import { Dialog } from '../../components/overlays/Dialog';
+import { useSheetSetter } from '../../components/overlays/SheetProvider';
 import { PillLink, StatusPill } from '../../components/StatusPill';
 import { useAppSelector } from '../../store/hooks';
 import { selectCatalog } from '../../store/selectors/base';
@@ -15,30 +16,28 @@ type Props = { citation: string; isRelated?: boolean };
 export function CitationLink({ citation, isRelated }: Props): ReactElement {
   const { t } = useTranslation();
   const details = useAppSelector(selectCatalog).citations[citation];
-  const [isOpen, setIsOpen] = useState(false);
+  const setSheet = useSheetSetter();
   const text = isRelated ? t('question.relatedRule', { citation }) : citation;
   const pillProps = { text, icon: ScaleIcon, accent: isRelated ? 'gray' : 'blue' } as const;
 
   if (!details) return <StatusPill {...pillProps} />;
-  return (
-    <>
-      <PillLink {...pillProps} onPress={() => setIsOpen(true)} />
-      {isOpen && (
-        <Dialog
-          isSheet
-          title={citation}
-          onClose={() => setIsOpen(false)}
-          footer={<LinkButton title={t('question.openSource')} url={details.url} />}
-        >
-          <AppText variant="bodyStrong" tone="blue">
-            {details.title}
-          </AppText>
-          <AppText variant="reading">{details.summary}</AppText>
-          <AppText variant="caption" tone="secondary">
-            {t(isRelated ? 'question.relatedRuleNote' : 'question.summaryNote')}
-          </AppText>
-        </Dialog>
-      )}
-    </>
+  const sheet = (
+    <Dialog
+      isSheet
+      title={citation}
+      onClose={() => setSheet(null)}
+      footer={<LinkButton title={t('question.openSource')} url={details.url} />}
+    >
+      <AppText variant="bodyStrong" tone="blue" accessibilityLanguage="en-US">
+        {details.title}
+      </AppText>
+      <AppText variant="reading" accessibilityLanguage="en-US">
+        {details.summary}
+      </AppText>
+      <AppText variant="caption" tone="secondary">
+        {t(isRelated ? 'question.relatedRuleNote' : 'question.summaryNote')}
+      </AppText>
+    </Dialog>
   );
+  return <PillLink {...pillProps} onPress={() => setSheet(sheet)} />;
 }

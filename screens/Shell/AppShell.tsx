@@ -7,6 +7,7 @@ import { ErrorBoundary } from './ErrorBoundary';
 import { MilestoneToast } from './MilestoneToast';
 import { PresentationProvider } from './PresentationProvider';
 import { StorageNoticeFrame } from './StorageNoticeFrame';
+import { SheetProvider } from '../../components/overlays/SheetProvider';
 import { useClockSync } from '../../hooks/useClockSync';
 import { useEntitlementSync } from '../../hooks/useEntitlementSync';
 import { useReminderSync } from '../../hooks/useReminderSync';
@@ -50,9 +51,11 @@ export function AppShell(): ReactElement {
     <PresentationProvider locale={locale} appearance={appearance}>
       <DeviceSync />
       <ErrorBoundary logError={useServices().logError}>
-        <StorageNoticeFrame>
-          <ThemedNavigation />
-        </StorageNoticeFrame>
+        <SheetProvider>
+          <StorageNoticeFrame>
+            <ThemedNavigation />
+          </StorageNoticeFrame>
+        </SheetProvider>
         <MilestoneToast />
       </ErrorBoundary>
     </PresentationProvider>
