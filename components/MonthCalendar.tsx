@@ -3,10 +3,10 @@ import { parseISO } from 'date-fns/parseISO';
 import { setDay } from 'date-fns/setDay';
 import ChevronLeftIcon from 'lucide-react-native/icons/chevron-left';
 import ChevronRightIcon from 'lucide-react-native/icons/chevron-right';
-import { createContext, type ReactElement, useContext } from 'react';
+import { createContext, type ReactElement, useContext, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Calendar, type DateData } from 'react-native-calendars';
+import { Calendar, type DateData, LocaleConfig } from 'react-native-calendars';
 
 import { AppText } from './AppText';
 import { RoundButton } from './RoundButton';
@@ -21,6 +21,16 @@ const WEEKDAY_INDEXES = [0, 1, 2, 3, 4, 5, 6];
 
 /** The calendar memoizes its days by their marking, so the renderer reaches them by context. */
 const DayRendererContext = createContext<DayRenderer | null>(null);
+
+/** The calendar announces each month to screen readers, with the names in its global locale. */
+function setCalendarLanguage(language: string): void {
+  const monthFormat = new Intl.DateTimeFormat(language, { month: 'long' });
+  const monthNames = Array.from({ length: 12 }, (_, monthIndex) =>
+    monthFormat.format(new Date(2000, monthIndex, 15)),
+  );
+  LocaleConfig.locales[language] = { ...LocaleConfig.locales[''], monthNames };
+  LocaleConfig.defaultLocale = language;
+}
 
 function DayCell({ date }: { date?: DateData }): ReactElement | null {
   const renderDay = useContext(DayRendererContext);
@@ -55,9 +65,10 @@ export function MonthCalendar({
   onMonthOffsetChange,
   renderDay,
 }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const { card } = usePalette();
   const month = addMonths(parseISO(initialDate), monthOffset);
+  useEffect(() => setCalendarLanguage(i18n.language), [i18n.language]);
 
   return (
     <View>

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { spacing } from '../consts/layout';
 import { usePalette } from '../hooks/usePalette';
@@ -7,14 +7,9 @@ import { usePalette } from '../hooks/usePalette';
 export function Spinner({ label }: { label: string }): ReactElement {
   const { primary } = usePalette();
   return (
-    <ActivityIndicator
-      accessible
-      role="progressbar"
-      aria-label={label}
-      size="large"
-      color={primary}
-      style={styles.spinner}
-    />
+    <View accessible role="progressbar" aria-label={label} style={styles.spinner}>
+      <ActivityIndicator aria-hidden size="large" color={primary} />
+    </View>
   );
 }
 

@@ -49,7 +49,13 @@ export function Figure({ figureId, description }: FigureProps): ReactElement | n
   }
 
   return (
-    <View accessible role="img" aria-label={description} style={styles.figure}>
+    <View
+      accessible
+      role="img"
+      aria-label={description}
+      accessibilityLanguage="en-US"
+      style={styles.figure}
+    >
       {createElement(component)}
     </View>
   );

@@ -24,13 +24,22 @@ type Props = {
   /** The letter in the disc. */
   marker: string;
   text: string;
+  /** The language of `text`, for VoiceOver. */
+  language: string;
   state: OptionState;
   isChosen: boolean;
   /** Left out once the answer is revealed. */
   onPress?: () => void;
 };
 
-export function OptionButton({ marker, text, state, isChosen, onPress }: Props): ReactElement {
+export function OptionButton({
+  marker,
+  text,
+  language,
+  state,
+  isChosen,
+  onPress,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
   const { isShort, isSpacious } = useLayout();
@@ -47,6 +56,7 @@ export function OptionButton({ marker, text, state, isChosen, onPress }: Props):
       role="radio"
       aria-checked={isChosen}
       aria-label={isGraded ? t(`question.option.${state}`, { text }) : text}
+      accessibilityLanguage={language}
       disabled={!onPress}
       onPress={onPress}
       style={[

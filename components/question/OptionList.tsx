@@ -9,6 +9,8 @@ const OPTION_LETTERS = 'ABCD';
 
 type Props = {
   options: readonly string[];
+  /** The language of `options`, when it is not English. */
+  language?: string;
   /** Indexes into `options`, in display order. */
   optionOrder: readonly number[];
   chosenIndex: number | null;
@@ -24,7 +26,7 @@ function getOptionState(optionIndex: number, { chosenIndex, correctIndex }: Prop
 }
 
 export function OptionList(props: Props): ReactElement {
-  const { options, optionOrder, chosenIndex, correctIndex, onChoose } = props;
+  const { options, language = 'en-US', optionOrder, chosenIndex, correctIndex, onChoose } = props;
   const { t } = useTranslation();
   return (
     <View role="radiogroup" aria-label={t('question.options')} style={styles.list}>
@@ -33,6 +35,7 @@ export function OptionList(props: Props): ReactElement {
           key={position}
           marker={OPTION_LETTERS.charAt(position)}
           text={options[optionIndex] ?? ''}
+          language={language}
           state={getOptionState(optionIndex, props)}
           isChosen={optionIndex === chosenIndex}
           onPress={onChoose && correctIndex === undefined ? () => onChoose(optionIndex) : undefined}

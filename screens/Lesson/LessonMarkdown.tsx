@@ -1,6 +1,6 @@
 import { type ReactElement, useMemo } from 'react';
-import type { TextStyle } from 'react-native';
-import Markdown, { MarkdownIt } from 'react-native-markdown-display';
+import { Text, type TextStyle } from 'react-native';
+import Markdown, { MarkdownIt, type RenderRules } from 'react-native-markdown-display';
 
 import { radii, spacing } from '../../consts/layout';
 import type { Palette } from '../../consts/palette';
@@ -9,6 +9,14 @@ import { usePalette } from '../../hooks/usePalette';
 
 /** The default parser's typographer would turn the "(c)" of a citation into a copyright sign. */
 const markdownParser = MarkdownIt({ typographer: false });
+
+const RENDER_RULES: RenderRules = {
+  textgroup: (node, children, _, styles) => (
+    <Text key={node.key} accessibilityLanguage="en-US" style={styles.textgroup}>
+      {children}
+    </Text>
+  ),
+};
 
 function createMarkdownStyles({ text, border, accents }: Palette): Record<string, TextStyle> {
   const listMarker = {
@@ -48,7 +56,7 @@ export function LessonMarkdown({ text }: { text: string }): ReactElement | null 
   const markdownStyles = useMemo(() => createMarkdownStyles(palette), [palette]);
   if (text === '') return null;
   return (
-    <Markdown markdownit={markdownParser} style={markdownStyles}>
+    <Markdown markdownit={markdownParser} rules={RENDER_RULES} style={markdownStyles}>
       {text}
     </Markdown>
   );

@@ -24,7 +24,7 @@ export function LessonPage({ markdown, isCurrent }: Props): ReactElement {
     <ScrollBody pane={isTwoPane ? 'right' : undefined} isHidden={!isCurrent}>
       <Card>
         <Row spread>
-          <AppText role="heading" variant="number">
+          <AppText role="heading" variant="number" accessibilityLanguage="en-US">
             {heading}
           </AppText>
           <View style={styles.buttonSlot}>

@@ -28,7 +28,7 @@ type Props = {
 
 export function LightningQuestion({ item, onAnswer, onNext }: Props): ReactElement {
   const { question, optionOrder, proposedIndex } = item;
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const [answerId] = useState(useServices().createId);
   const [tappedIndex, setTappedIndex] = useState<number | null>(null);
 
@@ -37,6 +37,7 @@ export function LightningQuestion({ item, onAnswer, onNext }: Props): ReactEleme
       ? { options: question.options, optionOrder, correctIndex: question.correctIndex }
       : {
           options: [t('lightning.true'), t('lightning.false')],
+          language: i18n.language,
           optionOrder: [TRUE_INDEX, FALSE_INDEX],
           correctIndex: proposedIndex === question.correctIndex ? TRUE_INDEX : FALSE_INDEX,
         };
@@ -67,11 +68,11 @@ export function LightningQuestion({ item, onAnswer, onNext }: Props): ReactEleme
         <>
           {proposedIndex !== null && (
             <Card>
-              <View accessible>
+              <View>
                 <AppText variant="captionStrong" tone="yellow">
                   {t('lightning.proposedAnswer')}
                 </AppText>
-                <AppText testID="proposed-answer" variant="stem">
+                <AppText testID="proposed-answer" variant="stem" accessibilityLanguage="en-US">
                   {question.options[proposedIndex]}
                 </AppText>
               </View>
