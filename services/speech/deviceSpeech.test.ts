@@ -6,10 +6,10 @@ jest.mock('expo-speech', () => ({ speak: jest.fn() }));
 
 const getSpeechOptions = () => jest.mocked(speak).mock.lastCall![1]!;
 
-it('requests an English voice', () => {
+it('requests an English voice by a language code with no region', () => {
   void deviceSpeech.speakText('Text');
 
-  expect(getSpeechOptions().language).toBe('en-US');
+  expect(getSpeechOptions().language).toBe('en');
 });
 
 it.each(['onDone', 'onStopped'] as const)('resolves on %s', async callbackName => {

@@ -6,7 +6,8 @@ export const deviceSpeech: SpeechService = {
   speakText: text =>
     new Promise((resolve, reject) => {
       speak(text, {
-        language: 'en-US',
+        // Android rejects a tag with a region, such as en-US, and uses the device's language instead.
+        language: 'en',
         // A separate iOS audio session ducks other audio and handles interruptions.
         useApplicationAudioSession: false,
         onDone: () => resolve(),
