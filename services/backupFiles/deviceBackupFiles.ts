@@ -14,7 +14,8 @@ export const deviceBackupFiles: BackupFileService = {
 
   async pickFile(): Promise<PickedFile | null> {
     // Mail and chat apps often relabel a JSON file, so the picker does not filter by type.
-    const [asset] = (await getDocumentAsync()).assets ?? [];
+    // The default cache copy runs on the main thread, before the caller can check sizeBytes.
+    const [asset] = (await getDocumentAsync({ copyToCacheDirectory: false })).assets ?? [];
     if (!asset) return null;
     const file = new File(asset.uri);
     return { sizeBytes: file.size, readText: () => file.text() };
