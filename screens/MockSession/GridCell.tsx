@@ -73,5 +73,6 @@ const styles = StyleSheet.create({
   },
   currentCell: { borderWidth: 2 },
   flag: { borderRadius: radii.pill, padding: spacing.xs, position: 'absolute', right: 0, top: 0 },
-  target: { height: MIN_TOUCH_SIZE + 2, padding: spacing.xs, width: '20%' },
+  // At some widths five cells of 20% exceed the row by a float error, and Yoga wraps the fifth.
+  target: { height: MIN_TOUCH_SIZE + 2, padding: spacing.xs, width: '19.99%' },
 });
