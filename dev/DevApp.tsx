@@ -1,11 +1,13 @@
+import { registerDevMenuItems } from 'expo-dev-client';
 import { type ReactElement, useEffect, useState } from 'react';
-import { DevSettings, Platform } from 'react-native';
+import { Platform } from 'react-native';
 
 import { App } from '../App';
 import { BILLING_FAKE_MODES } from './billing-fake';
 import { createDevServices, type LaunchOptions } from './createDevServices';
 import { type ScenarioName, SCENARIOS } from './scenarios';
 import { bundledPack } from '../content/bundledPack';
+import { baseServices } from '../services/baseServices';
 import type { Services } from '../services/Services';
 
 const SCENARIO_NAMES = Object.keys(SCENARIOS) as ScenarioName[];
@@ -37,12 +39,21 @@ export function DevApp(): ReactElement | null {
 
     void createDevServices(readUrlOptions()).then(setServices);
     if (Platform.OS === 'web') return;
-    for (const scenarioName of SCENARIO_NAMES) {
-      DevSettings.addMenuItem(`Scenario: ${scenarioName}`, () => relaunchApp({ scenarioName }));
-    }
-    for (const billingMode of BILLING_FAKE_MODES) {
-      DevSettings.addMenuItem(`Billing: ${billingMode}`, () => relaunchApp({ billingMode }));
-    }
+    registerDevMenuItems([
+      ...SCENARIO_NAMES.map(scenarioName => ({
+        name: `Scenario: ${scenarioName}`,
+        callback: () => relaunchApp({ scenarioName }),
+      })),
+      ...BILLING_FAKE_MODES.map(billingMode => ({
+        name: `Billing: ${billingMode}`,
+        callback: () => relaunchApp({ billingMode }),
+      })),
+    ]).catch((error: unknown) =>
+      baseServices.logError(
+        'registerDevMenuItems failed. Use a development build for scenarios.',
+        error,
+      ),
+    );
   }, []);
 
   return services && <App services={services} contentPack={bundledPack} />;
