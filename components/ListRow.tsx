@@ -10,7 +10,7 @@ import type { AreaStyle } from '../consts/areas';
 import { MIN_TOUCH_SIZE, spacing } from '../consts/layout';
 import type { Tone } from '../consts/tones';
 
-type Props = Pick<PressableProps, 'role' | 'aria-checked' | 'aria-label' | 'disabled'> & {
+type Props = Pick<PressableProps, 'role' | 'aria-checked' | 'disabled'> & {
   title: string;
   subtitle?: string;
   tone?: Tone;

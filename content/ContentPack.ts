@@ -9,7 +9,7 @@ import type {
 } from '../domain/reference/types';
 import type { Citation, Lesson, Unit } from '../domain/types/content';
 
-export type ContentManifest = { contentVersion: string; rulesCheckedOn: LocalDate };
+type ContentManifest = { contentVersion: string; rulesCheckedOn: LocalDate };
 
 /** One function per reference file, so that a file is evaluated only when a screen needs it. */
 export type ReferenceLoaders = {

@@ -63,3 +63,14 @@ it.each([
 ])('selects the Spanish plural for a count of %i', (count, expectedText) => {
   expect(createI18n('es').t('common.questionCount', { count })).toBe(expectedText);
 });
+
+it('formats a time in the time zone that the device has moved to', () => {
+  const { t } = createI18n('en');
+  const utcOffsetMinutes = -9 * 60;
+  t('common.time', { date: new Date(0) });
+  const date = Object.assign(new Date('2027-03-10T10:00:00Z'), {
+    getTimezoneOffset: () => utcOffsetMinutes,
+  });
+
+  expect(t('common.time', { date })).toMatch(/^7:00\sPM$/);
+});

@@ -74,6 +74,7 @@ export function ScreenHeader({
           variant={isTabRoot ? 'largeTitle' : 'reading'}
           centered={!isTabRoot}
           maxFontSizeMultiplier={TITLE_MAX_FONT_SCALE}
+          style={!isTabRoot && !isInline && (actions ? styles.titleBesideActions : styles.title)}
         >
           {title}
         </AppText>
@@ -100,6 +101,9 @@ const styles = StyleSheet.create({
   inlineContent: { flex: 1, marginHorizontal: spacing.md, minWidth: '35%' },
   rootSide: { flexGrow: 1 },
   // Equal sides center the title. They give way before the title has to wrap.
-  side: { flexBasis: 88, flexGrow: 1, flexShrink: 10000, minWidth: 30 },
+  side: { flexBasis: 88, flexGrow: 1, flexShrink: 1, minWidth: 30 },
+  // The widths leave room for the buttons in a window 320 wide.
+  title: { flexShrink: 0, maxWidth: '73%' },
+  titleBesideActions: { flexShrink: 0, maxWidth: '53%' },
   titleRow: { minHeight: 56 },
 });

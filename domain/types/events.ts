@@ -5,7 +5,7 @@ import type { Answer, LightningRun } from './progress';
 /** The local day that an answer counts toward, and the goal in force when it was given. */
 export type StudyDay = { date: LocalDate; dailyGoal: number };
 
-export type MockQuestionAction = { attemptId: string; questionIndex: number; at: string };
+type MockQuestionAction = { attemptId: string; questionIndex: number; at: string };
 
 /** Each event carries all that its reducer needs: a replay reads no clock and no content. */
 export type ProgressEvent =

@@ -35,7 +35,7 @@ test('search forgives a typo and opens the lesson that it finds', async ({ app }
   await app.pressButton('Search');
 
   await app.getControl('searchbox', 'Word, number or refrigerant').fill('clorine ozone');
-  await app.pressButton('Lesson: How chlorine destroys ozone');
+  await app.pressRow('Lesson How chlorine destroys ozone');
 
   await expect(app.getText(/^Card 1 of/)).toBeVisible();
 });

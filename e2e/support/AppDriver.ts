@@ -16,7 +16,7 @@ const questionsByStem = new Map(
 );
 
 /** Matches an accessible name that begins with the whole words of `text`. */
-export function matchPrefix(text: string) {
+function matchPrefix(text: string) {
   return new RegExp(`^${text.replace(/[.*+?^${}()|[\]\\]/g, '\\$&')}(?!\\w)`);
 }
 

@@ -9,7 +9,6 @@ export const reference = {
     examDay: { title: 'Exam day', summary: 'What to bring and where to book' },
   },
   group: { tools: 'Exam tools', facts: 'Facts to know', guides: 'Guides' },
-  lockedLabel: '{{title}}, locked',
   lockedMessage: 'This page comes with the paid plan.',
   tools: 'Exam tools',
   chart: {
@@ -107,7 +106,6 @@ export const reference = {
       ruleChange: 'Rule change',
       question: 'Question',
     },
-    resultLabel: '{{kind}}: {{title}}',
     resultCount_one: '{{count}} result',
     resultCount_other: '{{count}} results',
     introTitle: 'Look anything up',

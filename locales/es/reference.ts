@@ -12,7 +12,6 @@ export const reference = {
     examDay: { title: 'Día del examen', summary: 'Qué llevar y dónde inscribirte' },
   },
   group: { tools: 'Herramientas del examen', facts: 'Datos que debes saber', guides: 'Guías' },
-  lockedLabel: '{{title}}, con plan de pago',
   lockedMessage: 'Esta página viene con el plan de pago.',
   tools: 'Herramientas del examen',
   chart: {
@@ -113,7 +112,6 @@ export const reference = {
       ruleChange: 'Cambio en la regla',
       question: 'Pregunta',
     },
-    resultLabel: '{{kind}}: {{title}}',
     resultCount_one: '{{count}} resultado',
     resultCount_other: '{{count}} resultados',
     introTitle: 'Busca lo que necesites',

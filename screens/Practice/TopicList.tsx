@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
+import { LockMark } from '../../components/LockMark';
 import { RowGroup } from '../../components/RowGroup';
 import { SelectionMark } from '../../components/SelectionMark';
-import { LOCKED_STYLE } from '../../consts/areas';
 import type { UnitCoverage } from '../../domain/studyPlan';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useUnitTitle } from '../../hooks/useUnitTitle';
@@ -35,7 +34,7 @@ export function TopicList({ units, selectedUnitIds, onChange }: Props): ReactEle
           key={unit.id}
           title={title}
           subtitle={t('practice.lockedCount', { count: questionCount })}
-          trailing={<Icon icon={LOCKED_STYLE.icon} tone="secondary" />}
+          trailing={<LockMark />}
           onPress={() => navigation.navigate('Paywall')}
         />
       );

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
+import { LockMark } from '../../components/LockMark';
 import { ProgressBar } from '../../components/ProgressBar';
-import { LOCKED_STYLE } from '../../consts/areas';
 import { createUnitFilter } from '../../domain/practiceFilter';
 import { READY_SCORE } from '../../domain/readiness';
 import type { UnitCoverage } from '../../domain/studyPlan';
@@ -29,11 +28,7 @@ export function UnitAccuracyRow({ coverage }: { coverage: UnitCoverage }): React
               second: seen,
             })
       }
-      trailing={
-        openQuestionCount === 0 ? (
-          <Icon icon={LOCKED_STYLE.icon} tone="secondary" size={18} />
-        ) : undefined
-      }
+      trailing={openQuestionCount === 0 ? <LockMark /> : undefined}
       onPress={() => openPractice(createUnitFilter(unit))}
     >
       {percent !== null && (

@@ -2,18 +2,17 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { isPageLocked, PAGES } from './pages';
-import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
+import { LockMark } from '../../components/LockMark';
 import { RowGroup } from '../../components/RowGroup';
 import { TitledSection } from '../../components/TitledSection';
-import { LOCKED_STYLE } from '../../consts/areas';
 import { radii, spacing } from '../../consts/layout';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { usePalette } from '../../hooks/usePalette';
 import type { ReferencePageId } from '../../navigation/types';
 import { useAppSelector } from '../../store/hooks';
 import { selectAccessContext } from '../../store/selectors/access';
+import { isPageLocked, PAGES } from './pages';
 
 const GROUPS = [
   { name: 'tools', pageIds: ['chart', 'calculator'] },
@@ -39,12 +38,9 @@ export function PageList({ selectedId, onSelect }: Props): ReactElement {
         <ListRow
           title={title}
           subtitle={t(`reference.page.${pageId}.summary`)}
-          aria-label={isLocked ? t('reference.lockedLabel', { title }) : title}
           tone={isSelected ? 'blue' : 'default'}
           leading={{ icon, accent }}
-          trailing={
-            isLocked ? <Icon icon={LOCKED_STYLE.icon} tone="secondary" size={18} /> : undefined
-          }
+          trailing={isLocked ? <LockMark /> : undefined}
           onPress={() => (isLocked ? navigation.navigate('Paywall') : onSelect(pageId))}
         />
       </View>

@@ -3,20 +3,21 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { HitDetail } from './HitDetail';
-import type { SearchHit } from './searchIndex';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { IconDisc } from '../../components/IconDisc';
+import { LockMark } from '../../components/LockMark';
 import { Row } from '../../components/Stack';
-import { AREAS, type AreaStyle, LOCKED_STYLE } from '../../consts/areas';
+import { AREAS, type AreaStyle } from '../../consts/areas';
 import { spacing } from '../../consts/layout';
 import type { SearchItem } from '../../domain/reference/searchDocuments';
 import { useUnitTitle } from '../../hooks/useUnitTitle';
 import { useAppSelector } from '../../store/hooks';
 import { selectLocale } from '../../store/selectors/base';
 import { PAGES } from '../Reference/pages';
+import { HitDetail } from './HitDetail';
+import type { SearchHit } from './searchIndex';
 
 const KIND_STYLES: Record<SearchItem['kind'], AreaStyle> = {
   term: PAGES.glossary,
@@ -57,15 +58,9 @@ export function HitCard({ hit, onPress }: Props): ReactElement {
   const { title, topic } = useItemHeading(hit.item);
   const { icon, accent } = KIND_STYLES[hit.item.kind];
   const kind = t(`reference.search.kind.${hit.item.kind}`);
-  const label = t('reference.search.resultLabel', { kind, title });
-  const trailingIcon = hit.isLocked ? LOCKED_STYLE.icon : ChevronRightIcon;
 
   return (
-    <Card
-      label={hit.isLocked ? t('reference.lockedLabel', { title: label }) : label}
-      onPress={onPress}
-      style={styles.card}
-    >
+    <Card onPress={onPress} style={styles.card}>
       <Row gap="md">
         <IconDisc icon={icon} accent={accent} size={38} />
         <View style={styles.heading}>
@@ -79,7 +74,11 @@ export function HitCard({ hit, onPress }: Props): ReactElement {
             </AppText>
           )}
         </View>
-        {onPress && <Icon icon={trailingIcon} tone="secondary" size={18} />}
+        {hit.isLocked ? (
+          <LockMark />
+        ) : (
+          onPress && <Icon icon={ChevronRightIcon} tone="secondary" size={18} />
+        )}
       </Row>
       {!hit.isLocked && <HitDetail hit={hit} />}
     </Card>

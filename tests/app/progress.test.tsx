@@ -85,7 +85,7 @@ describe('Progress', () => {
 describe('readiness', () => {
   async function openCoreReadiness(events: ProgressEvent[]) {
     await launchPaidApp({ events });
-    await pressButton(/^Core readiness/);
+    await pressButton(/^Readiness in Core/);
   }
 
   it.each([
@@ -111,7 +111,7 @@ describe('readiness', () => {
 
     await launchPaidApp({ events });
 
-    expect(screen.getAllByRole('button', { name: /80 of 100, Ready$/ })).toHaveLength(4);
+    expect(screen.getAllByRole('button', { name: /: Ready, 80 of 100$/ })).toHaveLength(4);
   });
 
   it('breaks the score down into mocks and recent answers', async () => {
@@ -182,7 +182,7 @@ describe('the booking card', () => {
   it('is hidden when every gauge reads Ready but a latest mock was failed', async () => {
     await launchPaidApp({ settings, events: [...buildCoreMocks(25, 25, 17), ...typeOneMocks] });
 
-    expect(screen.getAllByRole('button', { name: /of 100, Ready$/ })).toHaveLength(2);
+    expect(screen.getAllByRole('button', { name: /: Ready, / })).toHaveLength(2);
     expect(queryHeading('Time to book your exam')).toBeNull();
   });
 });

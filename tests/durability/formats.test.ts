@@ -176,10 +176,14 @@ it('replays the fixture log to its stored snapshot, unless SNAPSHOT_VERSION was 
 });
 
 /** A changed reducer needs a new SNAPSHOT_VERSION and a new entry. Never edit an existing one. */
-const PROGRESS_DIGESTS_BY_VERSION: Record<number, string> = { 1: '46016452728594e3421e23e7362a82abac1cf2d0b39c044ce7df8f92b7e0ac7c' };
+const PROGRESS_DIGESTS_BY_VERSION: Record<number, string> = {
+  1: '46016452728594e3421e23e7362a82abac1cf2d0b39c044ce7df8f92b7e0ac7c',
+};
 
 it(`replays the fixture log to the same Progress throughout SNAPSHOT_VERSION ${SNAPSHOT_VERSION}`, async () => {
   const { progress } = await loadRecords(omitSnapshot(readFixtureValues(1)));
 
-  expect(createHash('sha256').update(serializeRounded(progress)).digest('hex')).toBe(PROGRESS_DIGESTS_BY_VERSION[SNAPSHOT_VERSION]);
+  expect(createHash('sha256').update(serializeRounded(progress)).digest('hex')).toBe(
+    PROGRESS_DIGESTS_BY_VERSION[SNAPSHOT_VERSION],
+  );
 });

@@ -31,7 +31,7 @@ it('opens from Learn', async () => {
 it('opens a glossary result in both languages', async () => {
   await launchApp();
   await submitQuery('evacuacion');
-  await pressButton(/^Glossary: Evacuation/);
+  await pressButton(/^Glossary Evacuation/);
 
   expect(screen.getByText('Hacer vacío.')).toBeOnTheScreen();
 });
@@ -53,7 +53,7 @@ describe.each([
     await submitQuery(query);
     expect(screen.queryByText(contentPattern)).toBeNull();
 
-    await pressButton(/, locked$/);
+    await pressButton(/Locked$/);
     expect(queryPaywall()).toBeOnTheScreen();
   });
 });
@@ -61,7 +61,7 @@ describe.each([
 it('opens the Paywall for a locked question', async () => {
   await launchApp();
   await submitQuery('core alpha q20');
-  await pressButton('Question: Stem of core-alpha-q20?, locked');
+  await pressButton(/Stem of core-alpha-q20\?.*Locked$/);
 
   expect(queryPaywall()).toBeOnTheScreen();
 });
@@ -69,7 +69,7 @@ it('opens the Paywall for a locked question', async () => {
 it('records the answer to an open question as practice', async () => {
   await launchApp();
   await submitQuery('core alpha q3');
-  await pressButton('Question: Stem of core-alpha-q3?');
+  await pressButton(/Stem of core-alpha-q3\?/);
   await answerQuestions(1, WRONG_OPTION);
   await pressButton('Back');
   await pressTab('Home');

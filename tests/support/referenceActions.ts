@@ -5,7 +5,7 @@ import { advanceTime } from './device';
 
 export async function openReferencePage(name: string) {
   await pressTab(/^(Reference|Consulta)$/);
-  await pressButton(name);
+  await pressButton(new RegExp(`^${name}`));
 }
 
 export async function typeText(label: string, text: string) {

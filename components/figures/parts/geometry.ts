@@ -8,7 +8,7 @@ export function offsetPoint(origin: Point, angle: number, distance: number): Poi
   return { x: origin.x + distance * Math.cos(radians), y: origin.y + distance * Math.sin(radians) };
 }
 
-export function formatPoint({ x, y }: Point): string {
+function formatPoint({ x, y }: Point): string {
   return `${x.toFixed(2)} ${y.toFixed(2)}`;
 }
 
