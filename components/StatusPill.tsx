@@ -4,8 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
-import { Touchable } from './Touchable';
-import { MIN_TOUCH_SIZE, radii } from '../consts/layout';
+import { radii } from '../consts/layout';
 import type { AccentName } from '../consts/palette';
 import { usePalette } from '../hooks/usePalette';
 
@@ -23,24 +22,7 @@ export function StatusPill({ text, accent, icon }: Props): ReactElement {
   );
 }
 
-/** A pressable StatusPill, inside a full-height touch target. */
-export function PillLink({
-  label,
-  onPress,
-  ...pillProps
-}: Props & { label?: string; onPress: () => void }): ReactElement {
-  return (
-    <Touchable aria-label={label} onPress={onPress} hitSlop={LINK_HIT_SLOP} style={styles.link}>
-      <StatusPill {...pillProps} />
-    </Touchable>
-  );
-}
-
-const LINK_HEIGHT = 36;
-const LINK_HIT_SLOP = (MIN_TOUCH_SIZE - LINK_HEIGHT) / 2;
-
 const styles = StyleSheet.create({
-  link: { alignItems: 'center', flexDirection: 'row', flexShrink: 1, minHeight: LINK_HEIGHT },
   pill: {
     alignItems: 'center',
     borderRadius: radii.card,

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { MOCK_SECTION_SIZE } from '../domain/mockDraw';
+import { MOCK_SECTION_SIZE } from '../domain/mockExam';
 import { OPTION_COUNT, SECTION_IDS } from '../domain/types/content';
 import { type Entitlement, TIERS } from '../domain/types/entitlement';
 import type { ProgressEvent } from '../domain/types/events';

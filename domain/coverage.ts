@@ -1,4 +1,4 @@
-import type { Question } from './types/content';
+import type { Question, Unit } from './types/content';
 import type { QuestionStats } from './types/progress';
 
 /** A unit with fewer answers than this has too little data to be called weak. */
@@ -11,6 +11,13 @@ export type Coverage = {
   attemptCount: number;
   /** The share of all attempts that were correct, rounded down; null with no attempts. */
   accuracyPercent: number | null;
+};
+
+export type UnitCoverage = Coverage & {
+  unit: Unit;
+  /** The questions that Practice may serve on the learner's tier. */
+  openQuestionCount: number;
+  openSeenCount: number;
 };
 
 export function calculateCoverage(questions: readonly Question[], stats: QuestionStats): Coverage {

@@ -1,13 +1,8 @@
 import fc from 'fast-check';
 
 import { sumValues } from './collections';
-import {
-  createMockAttempt,
-  drawMockQuestions,
-  getMockExamId,
-  isMockAvailable,
-  sliceMockSection,
-} from './mockDraw';
+import { createMockAttempt, drawMockQuestions, isMockAvailable } from './mockDraw';
+import { getMockExamId, sliceMockSection } from './mockExam';
 import { type Question, SECTION_IDS } from './types/content';
 import { bundledPack } from '../content/bundledPack';
 import { createSeededRandom } from '../dev/seededRandom';

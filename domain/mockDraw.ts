@@ -1,23 +1,8 @@
 import { groupItems, sumValues } from './collections';
+import { getMockSectionIds, MOCK_SECTION_SIZE } from './mockExam';
 import { drawOptionOrder, type RandomSource, shuffleItems } from './random';
-import { type Question, SECTION_IDS, type SectionId } from './types/content';
+import type { Question, SectionId } from './types/content';
 import type { MockAttempt, MockExamId } from './types/mock';
-
-export const MOCK_SECTION_SIZE = 25;
-
-export function getMockSectionIds(examId: MockExamId): SectionId[] {
-  return examId === 'universal' ? [...SECTION_IDS] : [examId];
-}
-
-export function getMockExamId(attempt: Pick<MockAttempt, 'kind' | 'sectionIds'>): MockExamId {
-  const [sectionId] = attempt.sectionIds;
-  return attempt.kind === 'section' && sectionId ? sectionId : 'universal';
-}
-
-/** Returns the entries of a per-question array that belong to the attempt's `sectionIndex`. */
-export function sliceMockSection<Entry>(entries: readonly Entry[], sectionIndex: number): Entry[] {
-  return entries.slice(sectionIndex * MOCK_SECTION_SIZE, (sectionIndex + 1) * MOCK_SECTION_SIZE);
-}
 
 function filterBySection(bank: readonly Question[], sectionId: SectionId): Question[] {
   return bank.filter(question => question.sectionId === sectionId);

@@ -1,5 +1,5 @@
 import { groupItems } from './collections';
-import { MOCK_SECTION_SIZE, sliceMockSection } from './mockDraw';
+import { MOCK_SECTION_SIZE, sliceMockSection } from './mockExam';
 import type { Question, SectionId } from './types/content';
 import type { MockAttempt, SectionScore } from './types/mock';
 

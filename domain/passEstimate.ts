@@ -1,5 +1,5 @@
 import type { LocalDate } from './localDate';
-import { MOCK_SECTION_SIZE } from './mockDraw';
+import { MOCK_SECTION_SIZE } from './mockExam';
 import { MOCK_PASS_COUNT } from './mockGrading';
 import { discountPassEvidence, type PassEvidence } from './passEvidence';
 

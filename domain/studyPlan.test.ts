@@ -1,10 +1,10 @@
+import type { UnitCoverage } from './coverage';
 import {
   buildStudyPlan,
   getNextStep,
   type PlanItem,
   type SectionStanding,
   type StudyPlanInput,
-  type UnitCoverage,
 } from './studyPlan';
 import type { StudySchedule } from './studySchedule';
 import { fixturePack } from '../tests/support/fixturePack';

@@ -1,19 +1,12 @@
 import { type AccessContext, getAccess } from './access';
 import type { BookingAdvice } from './bookingAdvice';
 import { sumValues } from './collections';
-import { type Coverage, rankWeakUnits } from './coverage';
+import { rankWeakUnits, type UnitCoverage } from './coverage';
 import { FINAL_MOCK_DAY_COUNT, type StudySchedule } from './studySchedule';
 import type { Lesson, SectionId, Unit } from './types/content';
 
 /** With this share of a section's questions seen, a mock is worth taking before its lessons end. */
 const MOCK_MIN_SEEN_SHARE = 0.5;
-
-export type UnitCoverage = Coverage & {
-  unit: Unit;
-  /** The questions that Practice may serve on the learner's tier. */
-  openQuestionCount: number;
-  openSeenCount: number;
-};
 
 export type SectionStanding = {
   sectionId: SectionId;

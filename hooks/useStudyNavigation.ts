@@ -1,6 +1,6 @@
 import { useAppNavigation } from './useAppNavigation';
 import { getAccess } from '../domain/access';
-import { getMockExamId } from '../domain/mockDraw';
+import { findMockAttempt } from '../domain/mockExam';
 import { isInTopics, type PracticeFilter } from '../domain/practiceFilter';
 import type { MockExamId } from '../domain/types/mock';
 import type { LessonParams } from '../navigation/types';
@@ -49,13 +49,13 @@ export function useStudyNavigation(): StudyNavigation {
     // The second tap of a double tap arrives after the session has opened.
     if (!navigation.isFocused()) return;
     const result = dispatch(startMock(examId));
-    if (result.status === 'started')
+    if (result.status === 'started') {
       navigation.navigate('MockSession', { attemptId: result.attemptId });
-    else navigation.navigate(result.status === 'locked' ? 'Paywall' : 'MockExams');
+    } else navigation.navigate(result.status === 'locked' ? 'Paywall' : 'MockExams');
   }
 
   function openMock(examId: MockExamId): void {
-    const attempt = activeMocks.find(mock => getMockExamId(mock) === examId);
+    const attempt = findMockAttempt(activeMocks, examId);
     if (attempt) navigation.navigate('MockSession', { attemptId: attempt.id });
     else openNewMock(examId);
   }

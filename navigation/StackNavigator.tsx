@@ -2,10 +2,14 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { renderWithFocusedStore } from './FocusedStoreProvider';
+import { ignoreRepeatedBack } from './ignoreRepeatedBack';
+import { TabNavigator } from './TabNavigator';
+import type { StackParams } from './types';
 import { LegalScreen } from '../screens/Legal/LegalScreen';
 import { LessonScreen } from '../screens/Lesson/LessonScreen';
 import { LightningScreen } from '../screens/Lightning/LightningScreen';
-import { MockExamsScreen } from '../screens/Mock/MockExamsScreen';
+import { MockExamsScreen } from '../screens/MockExams/MockExamsScreen';
 import { MockResultScreen } from '../screens/MockResult/MockResultScreen';
 import { MockReviewScreen } from '../screens/MockResult/MockReviewScreen';
 import { MockSessionScreen } from '../screens/MockSession/MockSessionScreen';
@@ -19,10 +23,6 @@ import { SearchScreen } from '../screens/Search/SearchScreen';
 import { SettingsScreen } from '../screens/Settings/SettingsScreen';
 import { WeakSpotsScreen } from '../screens/WeakSpots/WeakSpotsScreen';
 import { useAppSelector } from '../store/hooks';
-import { renderWithFocusedStore } from './FocusedStoreProvider';
-import { ignoreRepeatedBack } from './ignoreRepeatedBack';
-import { TabNavigator } from './TabNavigator';
-import type { StackParams } from './types';
 
 const Stack = createNativeStackNavigator<StackParams>();
 

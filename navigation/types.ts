@@ -4,6 +4,7 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 
+import type { ReferencePageId } from '../consts/referencePages';
 import type { PracticeFilter } from '../domain/practiceFilter';
 import type { SectionId } from '../domain/types/content';
 
@@ -14,9 +15,6 @@ export type TabParams = {
   Reference: undefined;
   Progress: undefined;
 };
-
-export type ReferencePageId =
-  'chart' | 'calculator' | 'keyNumbers' | 'ruleChanges' | 'refrigerants' | 'glossary' | 'examDay';
 
 export type ReferenceParams = {
   /** `pageId` is the page selected for the right pane. */

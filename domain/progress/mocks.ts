@@ -1,4 +1,4 @@
-import { getMockExamId, sliceMockSection } from '../mockDraw';
+import { findMockAttempt, getMockExamId, sliceMockSection } from '../mockExam';
 import { getMockResults, isMockPassed } from '../mockGrading';
 import { RECENT_MOCK_COUNT } from '../readiness';
 import type { EventOfType } from '../types/events';
@@ -30,7 +30,7 @@ export function applyMockStarted(
   { attempt }: EventOfType<'mockStarted'>,
 ): void {
   const examId = getMockExamId(attempt);
-  const replacedAttempt = progress.activeMocks.find(mock => getMockExamId(mock) === examId);
+  const replacedAttempt = findMockAttempt(progress.activeMocks, examId);
   if (replacedAttempt) archiveAttempt(progress, { ...replacedAttempt, status: 'abandoned' });
 
   progress.activeMocks = [...progress.activeMocks, attempt];

@@ -1,15 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionCard } from './ActionCard';
-import { usePlanItemDescription } from './usePlanItemDescription';
 import { AREAS } from '../../consts/areas';
 import { clampCardIndex } from '../../domain/lessonCards';
-import { getMockExamId } from '../../domain/mockDraw';
+import { getMockExamId } from '../../domain/mockExam';
 import { useStudyNavigation } from '../../hooks/useStudyNavigation';
 import { useAppSelector } from '../../store/hooks';
 import { selectUnfinishedActivity } from '../../store/selectors/activity';
-import { selectIsTimeToBook, selectStudyPlan } from '../../store/selectors/coach';
+import { selectIsTimeToBook } from '../../store/selectors/readiness';
+import { selectStudyPlan } from '../../store/selectors/studyPlan';
+import { ActionCard } from '../shared/studyPlan/ActionCard';
+import { usePlanItemDescription } from '../shared/studyPlan/usePlanItemDescription';
 
 /** Resumes the latest unfinished lesson or mock. With none, it offers the plan's first step. */
 export function ContinueCard(): ReactElement | null {

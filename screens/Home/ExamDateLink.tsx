@@ -2,10 +2,10 @@ import CalendarDaysIcon from 'lucide-react-native/icons/calendar-days';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PillLink } from '../../components/StatusPill';
+import { PillLink } from '../../components/PillLink';
 import { useAppSelector } from '../../store/hooks';
-import { selectStudySchedule } from '../../store/selectors/coach';
-import { ExamDateSheet } from '../Settings/ExamDateSheet';
+import { selectStudySchedule } from '../../store/selectors/studyPlan';
+import { ExamDateSheet } from '../shared/settings/ExamDateSheet';
 
 /** Shows the days left, and opens the sheet that sets the exam date. */
 export function ExamDateLink(): ReactElement {

@@ -4,14 +4,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
+import { DailyMeters } from './DailyMeters';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
+import { PillLink } from '../../components/PillLink';
 import { RoundButton } from '../../components/RoundButton';
-import { PillLink } from '../../components/StatusPill';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useLayout } from '../../hooks/useLayout';
 import { useAppSelector } from '../../store/hooks';
 import { selectCurrentStreak } from '../../store/selectors/activity';
-import { DailyMeters } from './DailyMeters';
 
 /** In a narrower window the word "days" would wrap the title. */
 const STREAK_UNIT_MIN_WIDTH = 360;

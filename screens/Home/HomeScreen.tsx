@@ -2,12 +2,10 @@ import XIcon from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BookingCard } from './BookingCard';
 import { ContinueCard } from './ContinueCard';
 import { DailyMeters } from './DailyMeters';
 import { ExamDateLink } from './ExamDateLink';
 import { HomeHeader } from './HomeHeader';
-import { ReadinessCard } from './ReadinessCard';
 import { StudyPlan } from './StudyPlan';
 import { StudyTiles } from './StudyTiles';
 import { Panes } from '../../components/layout/Panes';
@@ -18,8 +16,10 @@ import { TitledSection } from '../../components/TitledSection';
 import { useLayout } from '../../hooks/useLayout';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectSettings } from '../../store/selectors/base';
-import { selectIsTimeToBook } from '../../store/selectors/coach';
+import { selectIsTimeToBook } from '../../store/selectors/readiness';
 import { settingsChanged } from '../../store/slices/settingsSlice';
+import { BookingCard } from '../shared/readiness/BookingCard';
+import { ReadinessCard } from '../shared/readiness/ReadinessCard';
 
 export function HomeScreen(): ReactElement {
   const { t } = useTranslation();

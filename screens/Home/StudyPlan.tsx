@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { usePlanItemDescription } from './usePlanItemDescription';
 import { AppText } from '../../components/AppText';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
@@ -9,7 +8,8 @@ import { RowGroup } from '../../components/RowGroup';
 import { TitledSection } from '../../components/TitledSection';
 import type { StudySchedule } from '../../domain/studySchedule';
 import { useAppSelector } from '../../store/hooks';
-import { selectStudyPlan, selectStudySchedule } from '../../store/selectors/coach';
+import { selectStudyPlan, selectStudySchedule } from '../../store/selectors/studyPlan';
+import { usePlanItemDescription } from '../shared/studyPlan/usePlanItemDescription';
 
 function ScheduleNote({ schedule }: { schedule: StudySchedule }): ReactElement | null {
   const { t } = useTranslation();

@@ -15,7 +15,7 @@ import { usePalette } from '../../hooks/usePalette';
 import { useSectionSelection } from '../../hooks/useSectionSelection';
 import { useAppSelector } from '../../store/hooks';
 import { selectVisibleUnits } from '../../store/selectors/base';
-import { SearchButton } from '../Search/SearchButton';
+import { SearchButton } from '../shared/SearchButton';
 
 export function LearnScreen(): ReactElement {
   const { t } = useTranslation();

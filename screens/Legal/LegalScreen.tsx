@@ -6,10 +6,10 @@ import { Card } from '../../components/Card';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { ScrollBody } from '../../components/layout/ScrollBody';
-import { LinkButton } from '../../components/LinkButton';
 import { TitledSection } from '../../components/TitledSection';
 import { EPA_SECTION_608_URL } from '../../consts/links';
 import type { ScreenProps } from '../../navigation/types';
+import { LinkButton } from '../shared/LinkButton';
 
 export function LegalScreen({ route, navigation }: ScreenProps<'Legal'>): ReactElement {
   const { document } = route.params;

@@ -9,11 +9,10 @@ import { ScrollBody } from '../../components/layout/ScrollBody';
 import { type ButtonAction, PillButton } from '../../components/PillButton';
 import { StateMessage } from '../../components/StateMessage';
 import { StatRow } from '../../components/StatRow';
+import { type AnsweredQuestion, countCorrectAnswers } from '../../domain/answeredQuestion';
 import type { Lesson } from '../../domain/types/content';
 import { XP_PER_CORRECT_ANSWER, XP_PER_LESSON } from '../../domain/xp';
-import { countCorrect } from '../Question/countCorrect';
-import { describeMisses } from '../Question/describeMisses';
-import type { AnsweredQuestion } from '../Question/QuestionStep';
+import { describeMisses } from '../shared/question/describeMisses';
 
 type Props = {
   lesson: Lesson;
@@ -29,7 +28,7 @@ export function LessonFinish({
   exitAction,
 }: Props): ReactElement {
   const { t } = useTranslation();
-  const correctCount = countCorrect(answers);
+  const correctCount = countCorrectAnswers(answers);
   const xp = correctCount * XP_PER_CORRECT_ANSWER + (isFirstCompletion ? XP_PER_LESSON : 0);
   return (
     <Screen isColumn>

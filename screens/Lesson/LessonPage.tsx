@@ -11,8 +11,8 @@ import { MIN_TOUCH_SIZE, spacing } from '../../consts/layout';
 import { parseLessonCard } from '../../domain/lessonCards';
 import { buildCardUtterance } from '../../domain/reference/utterances';
 import { useLayout } from '../../hooks/useLayout';
-import { TermLinks } from '../Glossary/TermLinks';
-import { ReadAloudButton } from '../ReadAloud/ReadAloudButton';
+import { TermLinks } from '../shared/glossary/TermLinks';
+import { ReadAloudButton } from '../shared/ReadAloudButton';
 
 type Props = { markdown: string; isCurrent: boolean };
 

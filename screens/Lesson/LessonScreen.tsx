@@ -4,13 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { LessonFinish } from './LessonFinish';
 import { LessonReader } from './LessonReader';
 import { findQuestions } from '../../content/catalog';
+import { type AnsweredQuestion, countCorrectAnswers } from '../../domain/answeredQuestion';
 import type { ScreenProps } from '../../navigation/types';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectCatalog, selectLessonProgress } from '../../store/selectors/base';
 import { completeLesson } from '../../store/thunks/lessons';
-import { countCorrect } from '../Question/countCorrect';
-import { QuestionSequence } from '../Question/QuestionSequence';
-import type { AnsweredQuestion } from '../Question/QuestionStep';
+import { QuestionSequence } from '../shared/question/QuestionSequence';
 
 type Stage =
   | { name: 'reading' | 'quiz' }
@@ -33,7 +32,7 @@ export function LessonScreen({ route, navigation }: ScreenProps<'Lesson'>): Reac
 
   function finishLesson(answers: AnsweredQuestion[]): void {
     setStage({ name: 'finished', answers, isFirstCompletion: !isCompleted });
-    dispatch(completeLesson(lessonId, countCorrect(answers)));
+    dispatch(completeLesson(lessonId, countCorrectAnswers(answers)));
   }
 
   function startQuiz(): void {

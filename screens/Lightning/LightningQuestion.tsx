@@ -7,11 +7,10 @@ import { Card } from '../../components/Card';
 import { OptionList } from '../../components/question/OptionList';
 import { QuestionLayout } from '../../components/question/QuestionLayout';
 import { QuestionStem } from '../../components/question/QuestionStem';
+import type { AnsweredQuestion, Verdict } from '../../domain/answeredQuestion';
 import type { LightningItem } from '../../domain/lightning';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useServices } from '../../hooks/useServices';
-import type { Verdict } from '../Question/AnswerFeedback';
-import type { AnsweredQuestion } from '../Question/QuestionStep';
 
 /** How long the result shows. It outlasts a double tap, which must not answer the next item. */
 const RESULT_DURATION_MS = 500;
@@ -56,8 +55,9 @@ export function LightningQuestion({ item, onAnswer, onNext }: Props): ReactEleme
   function chooseOption(index: number): void {
     const acceptedIndex = index === TRUE_INDEX ? proposedIndex : null;
     const chosenIndex = proposedIndex === null ? index : acceptedIndex;
-    if (onAnswer(answerId, { question, optionOrder, chosenIndex, verdict: getTapVerdict(index) }))
+    if (onAnswer(answerId, { question, optionOrder, chosenIndex, verdict: getTapVerdict(index) })) {
       setTappedIndex(index);
+    }
   }
 
   const tag = t(proposedIndex === null ? 'lightning.pickOne' : 'lightning.trueOrFalse');

@@ -12,8 +12,8 @@ import { ScrollBody } from '../../components/layout/ScrollBody';
 import { PillButton } from '../../components/PillButton';
 import { RoundButton } from '../../components/RoundButton';
 import { StateMessage } from '../../components/StateMessage';
+import type { AnsweredQuestion } from '../../domain/answeredQuestion';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import type { AnsweredQuestion } from '../Question/QuestionStep';
 
 export function LightningRound({
   onFinish,

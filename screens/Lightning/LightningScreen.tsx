@@ -10,14 +10,13 @@ import { PillButton } from '../../components/PillButton';
 import { StateMessage } from '../../components/StateMessage';
 import { type Stat, StatRow } from '../../components/StatRow';
 import { AREAS } from '../../consts/areas';
+import { type AnsweredQuestion, countCorrectAnswers } from '../../domain/answeredQuestion';
 import { LIGHTNING_DURATION_MS } from '../../domain/lightning';
 import type { ScreenProps } from '../../navigation/types';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectOpenQuestions } from '../../store/selectors/access';
 import { finishLightningRun } from '../../store/thunks/answers';
-import { countCorrect } from '../Question/countCorrect';
-import { MissedQuestionList } from '../Question/MissedQuestionList';
-import type { AnsweredQuestion } from '../Question/QuestionStep';
+import { MissedQuestionList } from '../shared/question/MissedQuestionList';
 
 type Stage =
   | { name: 'start' | 'playing' }
@@ -31,7 +30,7 @@ export function LightningScreen({ navigation }: ScreenProps<'Lightning'>): React
   const [stage, setStage] = useState<Stage>({ name: 'start' });
 
   function finishRound(answers: AnsweredQuestion[]): void {
-    const score = countCorrect(answers);
+    const score = countCorrectAnswers(answers);
     setStage({ name: 'finished', answers, isNewBest: score > bestScore });
     dispatch(finishLightningRun(score));
   }
@@ -62,7 +61,10 @@ export function LightningScreen({ navigation }: ScreenProps<'Lightning'>): React
               />
               <StatRow
                 stats={[
-                  { label: t('lightning.score'), value: String(countCorrect(stage.answers)) },
+                  {
+                    label: t('lightning.score'),
+                    value: String(countCorrectAnswers(stage.answers)),
+                  },
                   { label: t('lightning.answered'), value: String(stage.answers.length) },
                   bestStat,
                 ]}

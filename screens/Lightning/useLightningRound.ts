@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
+import { type AnsweredQuestion, countCorrectAnswers } from '../../domain/answeredQuestion';
 import {
   type Countdown,
   getRemainingMs,
@@ -16,8 +17,6 @@ import { useServices } from '../../hooks/useServices';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectOpenQuestions } from '../../store/selectors/access';
 import { recordAnswer } from '../../store/thunks/answers';
-import { countCorrect } from '../Question/countCorrect';
-import type { AnsweredQuestion } from '../Question/QuestionStep';
 
 type LightningRoundState = {
   countdown: Countdown;
@@ -70,8 +69,9 @@ export function useLightningRound(
           isTrueFalse,
         }),
       )
-    )
+    ) {
       return false;
+    }
     setAnswers([...answers, answer]);
     playHaptic(correct ? 'success' : 'error');
     return true;
@@ -100,7 +100,7 @@ export function useLightningRound(
     countdown,
     item,
     itemIndex,
-    score: countCorrect(answers),
+    score: countCorrectAnswers(answers),
     answerItem,
     showNextItem,
     pauseRound,

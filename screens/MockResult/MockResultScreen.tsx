@@ -2,6 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { MissedUnits } from './MissedUnits';
+import { ResultHeadline } from './ResultHeadline';
+import { ReviewEntryCard } from './ReviewEntryCard';
+import { ReviewUnavailable } from './ReviewUnavailable';
+import { SectionScoresCard } from './SectionScoresCard';
+import { useSubmittedMock } from './useSubmittedMock';
 import { Card } from '../../components/Card';
 import { ActionBar } from '../../components/layout/ActionBar';
 import { ListBody } from '../../components/layout/ListBody';
@@ -12,18 +18,12 @@ import { ScrollBody } from '../../components/layout/ScrollBody';
 import { PillButton } from '../../components/PillButton';
 import { TitledSection } from '../../components/TitledSection';
 import { spacing } from '../../consts/layout';
-import { getMockExamId, MOCK_SECTION_SIZE } from '../../domain/mockDraw';
+import { getMockExamId, MOCK_SECTION_SIZE } from '../../domain/mockExam';
 import { useLayout } from '../../hooks/useLayout';
 import type { ScreenProps } from '../../navigation/types';
 import { useAppSelector } from '../../store/hooks';
 import { selectMockSummary } from '../../store/selectors/mocks';
-import { ReadinessCard } from '../Home/ReadinessCard';
-import { MissedUnits } from './MissedUnits';
-import { ResultHeadline } from './ResultHeadline';
-import { ReviewEntryCard } from './ReviewEntryCard';
-import { ReviewUnavailable } from './ReviewUnavailable';
-import { SectionScoresCard } from './SectionScoresCard';
-import { useSubmittedMock } from './useSubmittedMock';
+import { ReadinessCard } from '../shared/readiness/ReadinessCard';
 
 export function MockResultScreen({
   route,

@@ -7,7 +7,7 @@ import { StateMessage } from '../../components/StateMessage';
 import { AREAS } from '../../consts/areas';
 import { getEarnedTypes, isMockPassed, MOCK_PASS_COUNT } from '../../domain/mockGrading';
 import type { MockSummary, SectionScore } from '../../domain/types/mock';
-import { formatMockScore } from '../Mock/formatScores';
+import { formatMockScore } from '../shared/mockScores/formatScores';
 
 function describeUniversalResult(t: TFunction, scores: readonly SectionScore[]): string {
   if (isMockPassed(scores)) return t('mock.result.earnsUniversal');

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { ReviewEntry } from './useSubmittedMock';
 import { Notice } from '../../components/Notice';
-import { AnsweredQuestionCard } from '../Question/AnsweredQuestionCard';
+import { AnsweredQuestionCard } from '../shared/question/AnsweredQuestionCard';
 
 export function ReviewEntryCard({ entry }: { entry: ReviewEntry }): ReactElement {
   const { t } = useTranslation();

@@ -6,11 +6,11 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Row, Stack } from '../../components/Stack';
-import { MOCK_SECTION_SIZE } from '../../domain/mockDraw';
+import { MOCK_SECTION_SIZE } from '../../domain/mockExam';
 import { MOCK_PASS_COUNT, OPEN_BOOK_PASS_COUNT } from '../../domain/mockGrading';
 import type { SectionScore } from '../../domain/types/mock';
-import { formatSectionScore } from '../Mock/formatScores';
-import { VerdictPill } from '../Mock/VerdictPill';
+import { formatSectionScore } from '../shared/mockScores/formatScores';
+import { VerdictPill } from '../shared/mockScores/VerdictPill';
 
 export function SectionScoresCard({ scores }: { scores: readonly SectionScore[] }): ReactElement {
   const { t } = useTranslation();

@@ -1,14 +1,13 @@
 import { useEffect, useState } from 'react';
 
 import type { Catalog } from '../../content/catalog';
+import { type AnsweredQuestion, getVerdict } from '../../domain/answeredQuestion';
 import { getMockResults } from '../../domain/mockGrading';
 import type { MockAttempt } from '../../domain/types/mock';
 import { useServices } from '../../hooks/useServices';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectCatalog } from '../../store/selectors/base';
 import { readSubmittedMock } from '../../store/thunks/mocks';
-import { getVerdict } from '../Question/AnswerFeedback';
-import type { AnsweredQuestion } from '../Question/QuestionStep';
 
 export type ReviewEntry = {
   number: number;

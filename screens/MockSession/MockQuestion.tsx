@@ -10,7 +10,7 @@ import { useServices } from '../../hooks/useServices';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectCatalog } from '../../store/selectors/base';
 import { answerMockQuestion } from '../../store/thunks/mocks';
-import { ReadAloudButton } from '../ReadAloud/ReadAloudButton';
+import { ReadAloudButton } from '../shared/ReadAloudButton';
 
 /** The current question of `attempt`. Nothing here depends on which option is correct. */
 export function MockQuestion({ attempt }: { attempt: MockAttempt }): ReactElement {
@@ -23,10 +23,11 @@ export function MockQuestion({ attempt }: { attempt: MockAttempt }): ReactElemen
     attempt.questionIds[currentIndex] ?? '',
   );
 
-  if (!question)
+  if (!question) {
     return (
       <Notice accent="orange" title={t('mock.removed.title')} message={t('mock.removed.message')} />
     );
+  }
 
   function chooseOption(optionIndex: number): void {
     dispatch(answerMockQuestion(id, currentIndex, optionIndex));

@@ -17,7 +17,7 @@ import { Dialog } from '../../components/overlays/Dialog';
 import { PillButton } from '../../components/PillButton';
 import { RoundButton } from '../../components/RoundButton';
 import { StepBar } from '../../components/StepBar';
-import { getMockExamId } from '../../domain/mockDraw';
+import { getMockExamId } from '../../domain/mockExam';
 import { countUnanswered } from '../../domain/mockGrading';
 import type { MockAttempt } from '../../domain/types/mock';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
@@ -25,7 +25,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useLayout } from '../../hooks/useLayout';
 import { useAppDispatch } from '../../store/hooks';
 import { openMockQuestion, toggleMockFlag } from '../../store/thunks/mocks';
-import { ExamToolsButton } from '../ExamTools/ExamToolsButton';
+import { ExamToolsButton } from '../shared/examTools/ExamToolsButton';
 
 type Props = { attempt: MockAttempt; onSubmit: () => void };
 

@@ -6,7 +6,7 @@ import { GridCell } from './GridCell';
 import { AppText } from '../../components/AppText';
 import { Row, Stack } from '../../components/Stack';
 import { spacing } from '../../consts/layout';
-import { MOCK_SECTION_SIZE, sliceMockSection } from '../../domain/mockDraw';
+import { MOCK_SECTION_SIZE, sliceMockSection } from '../../domain/mockExam';
 import { countUnanswered } from '../../domain/mockGrading';
 import type { MockAttempt } from '../../domain/types/mock';
 

@@ -12,9 +12,9 @@ import { useLayout } from '../../hooks/useLayout';
 import { useAppDispatch } from '../../store/hooks';
 import { settingsChanged } from '../../store/slices/settingsSlice';
 import { completeOnboarding } from '../../store/thunks/settings';
-import { DailyGoalPicker } from '../Settings/DailyGoalPicker';
-import { LanguagePicker } from '../Settings/LanguagePicker';
-import { TargetPicker } from '../Settings/TargetPicker';
+import { DailyGoalPicker } from '../shared/settings/DailyGoalPicker';
+import { LanguagePicker } from '../shared/settings/LanguagePicker';
+import { TargetPicker } from '../shared/settings/TargetPicker';
 
 const BRAND_GAUGE = { value: 90, text: '608', accent: 'green', width: 60 } as const;
 

@@ -3,7 +3,6 @@ import BadgeCheckIcon from 'lucide-react-native/icons/badge-check';
 import { type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ManageSubscriptionButton } from './ManageSubscriptionButton';
 import { PlanChooser } from './PlanChooser';
 import { ActionBar } from '../../components/layout/ActionBar';
 import { Screen } from '../../components/layout/Screen';
@@ -14,6 +13,7 @@ import { StateMessage } from '../../components/StateMessage';
 import type { ScreenProps } from '../../navigation/types';
 import { useAppSelector } from '../../store/hooks';
 import { selectActiveTier } from '../../store/selectors/access';
+import { ManageSubscriptionButton } from '../shared/billing/ManageSubscriptionButton';
 
 export function PaywallScreen({ route, navigation }: ScreenProps<'Paywall'>): ReactElement {
   const { t } = useTranslation();

@@ -2,24 +2,24 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { Benefits } from './Benefits';
+import { OfferCard } from './OfferCard';
+import { useOffers } from './useOffers';
 import { AppText } from '../../components/AppText';
 import { ActionBar } from '../../components/layout/ActionBar';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import { Notice } from '../../components/Notice';
 import { PillButton } from '../../components/PillButton';
+import { PillLink } from '../../components/PillLink';
 import { Spinner } from '../../components/Spinner';
 import { Row, Stack } from '../../components/Stack';
-import { PillLink } from '../../components/StatusPill';
 import { FREE_QUESTION_COUNT } from '../../domain/access';
 import type { Tier } from '../../domain/types/entitlement';
 import type { Plan } from '../../domain/types/storeAnswer';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useLayout } from '../../hooks/useLayout';
-import { Benefits } from './Benefits';
-import { OfferCard } from './OfferCard';
-import { StoreRequestNotice } from './StoreRequestNotice';
-import { useOffers } from './useOffers';
-import { useStoreRequest } from './useStoreRequest';
+import { StoreRequestNotice } from '../shared/billing/StoreRequestNotice';
+import { useStoreRequest } from '../shared/billing/useStoreRequest';
 
 /** The body and action bar of the Paywall for a learner who can still buy a plan. */
 export function PlanChooser({ activeTier }: { activeTier: Tier }): ReactElement {

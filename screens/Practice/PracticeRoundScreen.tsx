@@ -1,16 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MessageScreen } from '../../components/layout/MessageScreen';
-import { AREAS } from '../../consts/areas';
+import type { AnsweredQuestion } from '../../domain/answeredQuestion';
 import type { ScreenProps } from '../../navigation/types';
 import { useAppSelector } from '../../store/hooks';
 import { selectIsAtFreeLimit } from '../../store/selectors/queues';
 import { drawPracticeQuestions } from '../../store/thunks/rounds';
-import { QuestionSequence } from '../Question/QuestionSequence';
-import type { AnsweredQuestion } from '../Question/QuestionStep';
-import { RoundSummary } from '../Question/RoundSummary';
-import { useRound } from '../Question/useRound';
+import { EmptyQueueScreen } from '../shared/question/EmptyQueueScreen';
+import { QuestionSequence } from '../shared/question/QuestionSequence';
+import { RoundSummary } from '../shared/question/RoundSummary';
+import { useRound } from '../shared/question/useRound';
 
 export function PracticeRoundScreen({
   route,
@@ -40,16 +39,11 @@ export function PracticeRoundScreen({
   }
   if (questions.length === 0) {
     return (
-      <MessageScreen
-        {...AREAS.practice}
-        headerTitle={title}
+      <EmptyQueueScreen
+        area="practice"
         title={t('practice.empty.title')}
         message={t('practice.empty.message')}
-        action={{
-          title: t('practice.empty.action'),
-          onPress: () => navigation.popTo('Tabs', { screen: 'Practice' }),
-        }}
-        onClose={navigation.goBack}
+        buttonTitle={t('practice.empty.action')}
       />
     );
   }

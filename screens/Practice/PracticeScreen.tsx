@@ -23,8 +23,8 @@ import { useSectionSelection } from '../../hooks/useSectionSelection';
 import { useAppSelector } from '../../store/hooks';
 import { selectIsPaid } from '../../store/selectors/access';
 import { selectQuestionStats, selectVisibleQuestions } from '../../store/selectors/base';
-import { selectUnitCoverage } from '../../store/selectors/coach';
-import { getPracticePool } from '../../store/thunks/rounds';
+import { selectPracticePool } from '../../store/selectors/queues';
+import { selectUnitCoverage } from '../../store/selectors/readiness';
 
 export function PracticeScreen(): ReactElement {
   const { t } = useTranslation();
@@ -43,7 +43,7 @@ export function PracticeScreen(): ReactElement {
   const [bookmarkedOnly, setBookmarkedOnly] = useState(false);
 
   const filter = { sectionId, unitIds: unitIdsBySection[sectionId] ?? [], bookmarkedOnly };
-  const openCount = useAppSelector(state => getPracticePool(state, filter).length);
+  const openCount = useAppSelector(state => selectPracticePool(state, filter).length);
   const isLocked =
     openCount === 0 && filterPracticePool(visibleQuestions, filter, stats).length > 0;
   const bookmarkCount = filterPracticePool(

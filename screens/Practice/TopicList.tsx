@@ -5,7 +5,7 @@ import { ListRow } from '../../components/ListRow';
 import { LockMark } from '../../components/LockMark';
 import { RowGroup } from '../../components/RowGroup';
 import { SelectionMark } from '../../components/SelectionMark';
-import type { UnitCoverage } from '../../domain/studyPlan';
+import type { UnitCoverage } from '../../domain/coverage';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useUnitTitle } from '../../hooks/useUnitTitle';
 

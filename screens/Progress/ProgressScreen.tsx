@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { ReadinessTrend } from './ReadinessTrend';
 import { RecentMocks } from './RecentMocks';
 import { StreakCalendar } from './StreakCalendar';
-import { UnitAccuracyRow } from './UnitAccuracyRow';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Panes } from '../../components/layout/Panes';
@@ -20,7 +19,8 @@ import { useLayout } from '../../hooks/useLayout';
 import { useSectionSelection } from '../../hooks/useSectionSelection';
 import { useAppSelector } from '../../store/hooks';
 import { selectCurrentStreak, selectProfile } from '../../store/selectors/activity';
-import { selectUnitCoverage } from '../../store/selectors/coach';
+import { selectUnitCoverage } from '../../store/selectors/readiness';
+import { UnitAccuracyRow } from '../shared/readiness/UnitAccuracyRow';
 
 export function ProgressScreen(): ReactElement {
   const { t } = useTranslation();

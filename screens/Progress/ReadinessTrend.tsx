@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { ReadinessChart } from './ReadinessChart';
 import { Card } from '../../components/Card';
 import { PillButton } from '../../components/PillButton';
+import { PillLink } from '../../components/PillLink';
 import { StateMessage } from '../../components/StateMessage';
-import { PillLink } from '../../components/StatusPill';
 import { TitledSection } from '../../components/TitledSection';
 import { AREAS } from '../../consts/areas';
 import { spacing } from '../../consts/layout';
@@ -17,7 +17,7 @@ import { usePaneWidth } from '../../hooks/usePaneWidth';
 import { useStudyNavigation } from '../../hooks/useStudyNavigation';
 import { useAppSelector } from '../../store/hooks';
 import { selectReadinessSeries } from '../../store/selectors/activity';
-import { STATUS_ACCENTS } from '../Readiness/statusAccents';
+import { STATUS_ACCENTS } from '../shared/readiness/statusAccents';
 
 const CARD_INSET = 2 * (spacing.lg + 1);
 

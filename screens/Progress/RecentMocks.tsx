@@ -9,7 +9,7 @@ import type { SectionId } from '../../domain/types/content';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../store/hooks';
 import { selectSubmittedMocks } from '../../store/selectors/mocks';
-import { MockHistoryRow } from '../Mock/MockHistoryRow';
+import { MockHistoryRow } from '../shared/mockScores/MockHistoryRow';
 
 const SHOWN_MOCK_COUNT = 4;
 

@@ -4,7 +4,6 @@ import { View } from 'react-native';
 
 import { EstimateRange } from './EstimateRange';
 import { ScoreBreakdown } from './ScoreBreakdown';
-import { STATUS_ACCENTS } from './statusAccents';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Gauge } from '../../components/Gauge';
@@ -22,15 +21,13 @@ import { getNextStep } from '../../domain/studyPlan';
 import type { ScreenProps } from '../../navigation/types';
 import { useAppSelector } from '../../store/hooks';
 import { selectTarget, selectVisibleSectionIds } from '../../store/selectors/base';
-import {
-  selectAssessedSections,
-  selectStudyPlanInput,
-  selectTargetEstimate,
-} from '../../store/selectors/coach';
-import { ActionCard } from '../Home/ActionCard';
-import { BookingCard } from '../Home/BookingCard';
-import { usePlanItemDescription } from '../Home/usePlanItemDescription';
-import { UnitAccuracyRow } from '../Progress/UnitAccuracyRow';
+import { selectAssessedSections, selectTargetEstimate } from '../../store/selectors/readiness';
+import { selectStudyPlanInput } from '../../store/selectors/studyPlan';
+import { BookingCard } from '../shared/readiness/BookingCard';
+import { STATUS_ACCENTS } from '../shared/readiness/statusAccents';
+import { UnitAccuracyRow } from '../shared/readiness/UnitAccuracyRow';
+import { ActionCard } from '../shared/studyPlan/ActionCard';
+import { usePlanItemDescription } from '../shared/studyPlan/usePlanItemDescription';
 
 const WEAK_UNIT_COUNT = 3;
 

@@ -6,6 +6,7 @@ import { Card } from '../../components/Card';
 import { LabelledBar } from '../../components/LabelledBar';
 import { SeenQuestionsCard } from '../../components/SeenQuestionsCard';
 import { TitledSection } from '../../components/TitledSection';
+import type { UnitCoverage } from '../../domain/coverage';
 import {
   ACCURACY_WEIGHT,
   MIN_READINESS_MOCK_COUNT,
@@ -15,7 +16,6 @@ import {
   RECENT_ANSWER_COUNT,
   RECENT_MOCK_COUNT,
 } from '../../domain/readiness';
-import type { UnitCoverage } from '../../domain/studyPlan';
 
 type Props = { readiness: Readiness; units: readonly UnitCoverage[] };
 

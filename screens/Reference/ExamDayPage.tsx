@@ -5,13 +5,13 @@ import type { PageProps } from './pageState';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { ScrollBody } from '../../components/layout/ScrollBody';
-import { LinkButton } from '../../components/LinkButton';
 import { Row } from '../../components/Stack';
 import { radii, spacing } from '../../consts/layout';
 import { usePalette } from '../../hooks/usePalette';
 import { useAppSelector } from '../../store/hooks';
 import { selectCatalog, selectLocale } from '../../store/selectors/base';
-import { CitationLink } from '../Question/CitationLink';
+import { CitationLink } from '../shared/CitationLink';
+import { LinkButton } from '../shared/LinkButton';
 
 export function ExamDayPage({ pane }: PageProps): ReactElement {
   const { primary } = usePalette();

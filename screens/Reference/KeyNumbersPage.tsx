@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { KeyNumberValue } from './KeyNumberValue';
 import type { PageProps } from './pageState';
 import { AppText } from '../../components/AppText';
 import { ListBody } from '../../components/layout/ListBody';
@@ -12,6 +11,7 @@ import { spacing } from '../../consts/layout';
 import { groupItems } from '../../domain/collections';
 import { useAppSelector } from '../../store/hooks';
 import { selectCatalog, selectLocale, selectVisibleSectionIds } from '../../store/selectors/base';
+import { KeyNumberValue } from '../shared/reference/KeyNumberValue';
 
 export function KeyNumbersPage({ state, onChange, pane }: PageProps): ReactElement {
   const locale = useAppSelector(selectLocale);

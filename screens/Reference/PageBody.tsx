@@ -7,8 +7,8 @@ import { ScrollBody } from '../../components/layout/ScrollBody';
 import { PillButton } from '../../components/PillButton';
 import { StateMessage } from '../../components/StateMessage';
 import { LOCKED_STYLE } from '../../consts/areas';
+import type { ReferencePageId } from '../../consts/referencePages';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import type { ReferencePageId } from '../../navigation/types';
 import { useAppSelector } from '../../store/hooks';
 import { selectAccessContext } from '../../store/selectors/access';
 

@@ -2,17 +2,17 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { isPageLocked } from './pages';
 import { ListRow } from '../../components/ListRow';
 import { LockMark } from '../../components/LockMark';
 import { RowGroup } from '../../components/RowGroup';
 import { TitledSection } from '../../components/TitledSection';
 import { radii, spacing } from '../../consts/layout';
+import { REFERENCE_PAGE_STYLES, type ReferencePageId } from '../../consts/referencePages';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { usePalette } from '../../hooks/usePalette';
-import type { ReferencePageId } from '../../navigation/types';
 import { useAppSelector } from '../../store/hooks';
 import { selectAccessContext } from '../../store/selectors/access';
-import { isPageLocked, PAGES } from './pages';
 
 const GROUPS = [
   { name: 'tools', pageIds: ['chart', 'calculator'] },
@@ -29,7 +29,6 @@ export function PageList({ selectedId, onSelect }: Props): ReactElement {
   const access = useAppSelector(selectAccessContext);
 
   function renderRow(pageId: ReferencePageId): ReactElement {
-    const { icon, accent } = PAGES[pageId];
     const title = t(`reference.page.${pageId}.title`);
     const isLocked = isPageLocked(pageId, access);
     const isSelected = pageId === selectedId;
@@ -39,7 +38,7 @@ export function PageList({ selectedId, onSelect }: Props): ReactElement {
           title={title}
           subtitle={t(`reference.page.${pageId}.summary`)}
           tone={isSelected ? 'blue' : 'default'}
-          leading={{ icon, accent }}
+          leading={REFERENCE_PAGE_STYLES[pageId]}
           trailing={isLocked ? <LockMark /> : undefined}
           onPress={() => (isLocked ? navigation.navigate('Paywall') : onSelect(pageId))}
         />

@@ -11,7 +11,7 @@ import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import { useLayout } from '../../hooks/useLayout';
 import type { ReferenceScreenProps } from '../../navigation/types';
-import { SearchButton } from '../Search/SearchButton';
+import { SearchButton } from '../shared/SearchButton';
 
 type Props = ReferenceScreenProps<'ReferenceList'> & PageStateProps;
 

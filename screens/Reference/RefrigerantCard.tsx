@@ -5,14 +5,15 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
+import { PillLink } from '../../components/PillLink';
 import { Row, Stack } from '../../components/Stack';
 import { type Stat, StatRow } from '../../components/StatRow';
-import { PillLink, StatusPill } from '../../components/StatusPill';
+import { StatusPill } from '../../components/StatusPill';
 import type { AccentName } from '../../consts/palette';
 import type { Refrigerant } from '../../domain/reference/types';
 import { useAppSelector } from '../../store/hooks';
 import { selectLocale } from '../../store/selectors/base';
-import { CitationLink } from '../Question/CitationLink';
+import { CitationLink } from '../shared/CitationLink';
 
 const FAMILY_ACCENTS: Record<Refrigerant['family'], AccentName> = {
   cfc: 'rose',

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 
 import type { PageProps } from './pageState';
-import { RuleComparison } from './RuleComparison';
-import { selectVisibleRuleChanges } from './selectors';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { ListBody } from '../../components/layout/ListBody';
 import { useAppSelector } from '../../store/hooks';
 import { selectLocale } from '../../store/selectors/base';
+import { selectVisibleRuleChanges } from '../../store/selectors/reference';
+import { RuleComparison } from '../shared/reference/RuleComparison';
 
 export function RuleChangesPage({ pane }: PageProps): ReactElement {
   const locale = useAppSelector(selectLocale);

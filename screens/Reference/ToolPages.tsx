@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import type { PageProps } from './pageState';
 import { Card } from '../../components/Card';
 import { ScrollBody } from '../../components/layout/ScrollBody';
-import { Calculator } from '../ExamTools/Calculator';
-import { SaturationChart } from '../ExamTools/SaturationChart';
+import { Calculator } from '../shared/examTools/Calculator';
+import { SaturationChart } from '../shared/examTools/SaturationChart';
 
 export function ChartPage({ state, onChange, pane }: PageProps): ReactElement {
   return (

@@ -1,6 +1,6 @@
 import type { Refrigerant } from '../../domain/reference/types';
 import type { SectionId } from '../../domain/types/content';
-import { INITIAL_TOOL_STATE, type ToolState } from '../ExamTools/toolState';
+import { INITIAL_TOOL_STATE, type ToolState } from '../shared/examTools/toolState';
 
 /** What is typed or selected on the pages. The navigator holds it across layout changes. */
 export type PageState = ToolState & {

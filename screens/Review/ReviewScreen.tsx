@@ -1,16 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MessageScreen } from '../../components/layout/MessageScreen';
-import { AREAS } from '../../consts/areas';
 import { ROUND_SIZE } from '../../domain/questionQueues';
 import type { ScreenProps } from '../../navigation/types';
 import { useAppSelector } from '../../store/hooks';
 import { selectReviewQueue } from '../../store/selectors/queues';
 import { drawReviewQuestions } from '../../store/thunks/rounds';
-import { QuestionSequence } from '../Question/QuestionSequence';
-import { RoundSummary } from '../Question/RoundSummary';
-import { useRound } from '../Question/useRound';
+import { EmptyQueueScreen } from '../shared/question/EmptyQueueScreen';
+import { QuestionSequence } from '../shared/question/QuestionSequence';
+import { RoundSummary } from '../shared/question/RoundSummary';
+import { useRound } from '../shared/question/useRound';
 
 export function ReviewScreen({ navigation }: ScreenProps<'Review'>): ReactElement {
   const { t } = useTranslation();
@@ -35,16 +34,11 @@ export function ReviewScreen({ navigation }: ScreenProps<'Review'>): ReactElemen
         ? t('practice.review.firstUse')
         : t('practice.review.nextDue', { count: daysUntilNextReview });
     return (
-      <MessageScreen
-        {...AREAS.review}
-        headerTitle={title}
+      <EmptyQueueScreen
+        area="review"
         title={t('practice.review.emptyTitle')}
         message={message}
-        action={{
-          title: t('practice.open'),
-          onPress: () => navigation.popTo('Tabs', { screen: 'Practice' }),
-        }}
-        onClose={navigation.goBack}
+        buttonTitle={t('practice.open')}
       />
     );
   }

@@ -3,6 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { HitDetail } from './HitDetail';
+import type { SearchHit } from './searchIndex';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
@@ -11,19 +13,17 @@ import { LockMark } from '../../components/LockMark';
 import { Row } from '../../components/Stack';
 import { AREAS, type AreaStyle } from '../../consts/areas';
 import { spacing } from '../../consts/layout';
+import { REFERENCE_PAGE_STYLES } from '../../consts/referencePages';
 import type { SearchItem } from '../../domain/reference/searchDocuments';
 import { useUnitTitle } from '../../hooks/useUnitTitle';
 import { useAppSelector } from '../../store/hooks';
 import { selectLocale } from '../../store/selectors/base';
-import { PAGES } from '../Reference/pages';
-import { HitDetail } from './HitDetail';
-import type { SearchHit } from './searchIndex';
 
 const KIND_STYLES: Record<SearchItem['kind'], AreaStyle> = {
-  term: PAGES.glossary,
+  term: REFERENCE_PAGE_STYLES.glossary,
   lesson: AREAS.learn,
-  keyNumber: PAGES.keyNumbers,
-  ruleChange: PAGES.ruleChanges,
+  keyNumber: REFERENCE_PAGE_STYLES.keyNumbers,
+  ruleChange: REFERENCE_PAGE_STYLES.ruleChanges,
   question: AREAS.practice,
 };
 

@@ -7,8 +7,8 @@ import { extractPassages } from '../../domain/reference/plainText';
 import { findBestPassage } from '../../domain/reference/searchTokens';
 import { useAppSelector } from '../../store/hooks';
 import { selectLocale } from '../../store/selectors/base';
-import { KeyNumberValue } from '../Reference/KeyNumberValue';
-import { RuleComparison } from '../Reference/RuleComparison';
+import { KeyNumberValue } from '../shared/reference/KeyNumberValue';
+import { RuleComparison } from '../shared/reference/RuleComparison';
 
 function extractBodyPassages(markdown: string): string[] {
   const { leadingText, trailingText } = parseLessonCard(markdown);

@@ -7,7 +7,7 @@ import { ListBody } from '../../components/layout/ListBody';
 import type { GlossaryTerm } from '../../domain/reference/types';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useStudyNavigation } from '../../hooks/useStudyNavigation';
-import { TermSheet } from '../Glossary/TermSheet';
+import { TermSheet } from '../shared/glossary/TermSheet';
 
 type Props = { hits: SearchHit[]; header: ReactElement };
 
@@ -18,11 +18,13 @@ export function HitList({ hits, header }: Props): ReactElement {
 
   /** Returns undefined for a hit whose card already shows all of its content. */
   function getPressHandler({ item, isLocked }: SearchHit): (() => void) | undefined {
-    if (item.kind === 'lesson')
+    if (item.kind === 'lesson') {
       return () => openLesson({ lessonId: item.lesson.id, returnsToCaller: true });
+    }
     if (isLocked) return () => navigation.navigate('Paywall');
-    if (item.kind === 'question')
+    if (item.kind === 'question') {
       return () => navigation.navigate('SearchQuestion', { questionId: item.question.id });
+    }
     if (item.kind !== 'term') return undefined;
     return () => {
       Keyboard.dismiss();

@@ -6,7 +6,7 @@ import type { ScreenProps } from '../../navigation/types';
 import { useAppSelector } from '../../store/hooks';
 import { selectCatalog } from '../../store/selectors/base';
 import { selectIsAtFreeLimit } from '../../store/selectors/queues';
-import { QuestionSequence } from '../Question/QuestionSequence';
+import { QuestionSequence } from '../shared/question/QuestionSequence';
 
 /** Asks an open search result as a practice question. It counts toward the free pass. */
 export function SearchQuestionScreen({

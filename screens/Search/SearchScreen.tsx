@@ -3,17 +3,17 @@ import { type ReactElement, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { SearchResults } from './SearchResults';
+import { useSearchIndex } from './useSearchIndex';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { ScrollBody } from '../../components/layout/ScrollBody';
+import { PillLink } from '../../components/PillLink';
+import { SearchField } from '../../components/SearchField';
 import { Spinner } from '../../components/Spinner';
 import { Row } from '../../components/Stack';
 import { StateMessage } from '../../components/StateMessage';
-import { PillLink } from '../../components/StatusPill';
 import type { ScreenProps } from '../../navigation/types';
-import { SearchField } from './SearchField';
-import { SearchResults } from './SearchResults';
-import { useSearchIndex } from './useSearchIndex';
 
 const MIN_QUERY_LENGTH = 2;
 

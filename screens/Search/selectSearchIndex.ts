@@ -8,7 +8,7 @@ import {
   selectVisibleLessons,
   selectVisibleQuestions,
 } from '../../store/selectors/base';
-import { selectVisibleKeyNumbers, selectVisibleRuleChanges } from '../Reference/selectors';
+import { selectVisibleKeyNumbers, selectVisibleRuleChanges } from '../../store/selectors/reference';
 
 const selectSearchItems = createSelector(
   [

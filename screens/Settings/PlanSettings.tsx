@@ -10,9 +10,9 @@ import { LOCKED_STYLE } from '../../consts/areas';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../store/hooks';
 import { selectActiveTier } from '../../store/selectors/access';
-import { ManageSubscriptionButton } from '../Paywall/ManageSubscriptionButton';
-import { StoreRequestNotice } from '../Paywall/StoreRequestNotice';
-import { useStoreRequest } from '../Paywall/useStoreRequest';
+import { ManageSubscriptionButton } from '../shared/billing/ManageSubscriptionButton';
+import { StoreRequestNotice } from '../shared/billing/StoreRequestNotice';
+import { useStoreRequest } from '../shared/billing/useStoreRequest';
 
 export function PlanSettings(): ReactElement {
   const { t } = useTranslation();

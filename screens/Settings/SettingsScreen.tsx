@@ -2,11 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AboutSettings } from './AboutSettings';
-import { LanguagePicker } from './LanguagePicker';
 import { PlanSettings } from './PlanSettings';
 import { RecordsSettings } from './RecordsSettings';
 import { StudySettings } from './StudySettings';
-import { TargetPicker } from './TargetPicker';
 import { Card } from '../../components/Card';
 import { ChoicePills } from '../../components/ChoicePills';
 import { Screen } from '../../components/layout/Screen';
@@ -18,6 +16,8 @@ import type { ScreenProps } from '../../navigation/types';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectSettings } from '../../store/selectors/base';
 import { settingsChanged } from '../../store/slices/settingsSlice';
+import { LanguagePicker } from '../shared/settings/LanguagePicker';
+import { TargetPicker } from '../shared/settings/TargetPicker';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
   const { t } = useTranslation();

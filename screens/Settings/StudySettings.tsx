@@ -6,8 +6,6 @@ import ExternalLinkIcon from 'lucide-react-native/icons/external-link';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DailyGoalPicker } from './DailyGoalPicker';
-import { ExamDateSheet } from './ExamDateSheet';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
@@ -20,6 +18,8 @@ import { selectSettings } from '../../store/selectors/base';
 import { settingsChanged } from '../../store/slices/settingsSlice';
 import { enableReminder } from '../../store/thunks/reminder';
 import { changeDailyGoal } from '../../store/thunks/settings';
+import { DailyGoalPicker } from '../shared/settings/DailyGoalPicker';
+import { ExamDateSheet } from '../shared/settings/ExamDateSheet';
 
 export function StudySettings(): ReactElement {
   const { t } = useTranslation();

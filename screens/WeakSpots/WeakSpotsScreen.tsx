@@ -1,12 +1,11 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MessageScreen } from '../../components/layout/MessageScreen';
-import { AREAS } from '../../consts/areas';
 import type { ScreenProps } from '../../navigation/types';
 import { useAppSelector } from '../../store/hooks';
 import { selectWeakSpots } from '../../store/selectors/queues';
-import { QuestionStep } from '../Question/QuestionStep';
+import { EmptyQueueScreen } from '../shared/question/EmptyQueueScreen';
+import { QuestionStep } from '../shared/question/QuestionStep';
 
 export function WeakSpotsScreen({ navigation }: ScreenProps<'WeakSpots'>): ReactElement {
   const { t } = useTranslation();
@@ -18,16 +17,11 @@ export function WeakSpotsScreen({ navigation }: ScreenProps<'WeakSpots'>): React
 
   if (!step.question) {
     return (
-      <MessageScreen
-        {...AREAS.weakSpots}
-        headerTitle={title}
+      <EmptyQueueScreen
+        area="weakSpots"
         title={t('practice.weakSpots.emptyTitle')}
         message={t('practice.weakSpots.emptyMessage')}
-        action={{
-          title: t('practice.open'),
-          onPress: () => navigation.popTo('Tabs', { screen: 'Practice' }),
-        }}
-        onClose={navigation.goBack}
+        buttonTitle={t('practice.open')}
       />
     );
   }

@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { getMockExamId } from '../../domain/mockDraw';
+import { getMockExamId } from '../../domain/mockExam';
 import { getVisibleMockExamIds } from '../../domain/sections';
 import type { MockAttempt, MockSummary } from '../../domain/types/mock';
 import type { RootState } from '../types';

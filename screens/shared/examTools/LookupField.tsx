@@ -1,0 +1,79 @@
+import DiffIcon from 'lucide-react-native/icons/diff';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { formatReading } from './chartFormatting';
+import type { ChartInput } from './toolState';
+import { ChoicePills } from '../../../components/ChoicePills';
+import { RoundButton } from '../../../components/RoundButton';
+import { TextField } from '../../../components/TextField';
+import { spacing } from '../../../consts/layout';
+import { toggleSign } from '../../../domain/reference/readingInput';
+import { READING_UNITS } from '../../../domain/reference/readings';
+import type { Lookup } from '../../../domain/reference/saturation';
+import { useLayout } from '../../../hooks/useLayout';
+import { usePaneWidth } from '../../../hooks/usePaneWidth';
+
+/** In a short window the two controls share a row, which keeps the result in view. */
+const INLINE_MIN_PANE_WIDTH = 340;
+
+type Props = { input: ChartInput; lookup: Lookup; onChange: (input: ChartInput) => void };
+
+export function LookupField({ input, lookup, onChange }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { isShort, hasLargeText } = useLayout();
+  const isInline = usePaneWidth() >= INLINE_MIN_PANE_WIDTH && isShort && !hasLargeText;
+
+  function getErrorMessage(): string | undefined {
+    if (lookup.status === 'found' || lookup.status === 'incomplete') return undefined;
+    if (lookup.status !== 'outOfRange') return t(`reference.chart.error.${lookup.status}`);
+    return t('reference.chart.error.outOfRange', {
+      refrigerant: input.refrigerantId,
+      minimum: formatReading(t, lookup.minimum),
+      maximum: formatReading(t, lookup.maximum),
+    });
+  }
+
+  // The iOS decimal pad has no minus key.
+  const signButton = (
+    <RoundButton
+      icon={DiffIcon}
+      label={t('reference.calculator.key.toggleSign')}
+      onPress={() => onChange({ ...input, text: toggleSign(input.text) })}
+    />
+  );
+  return (
+    <View style={[styles.controls, isInline && styles.row]}>
+      <View style={isInline && styles.units}>
+        <ChoicePills
+          label={t('reference.chart.inputUnit')}
+          choices={READING_UNITS.map(value => ({
+            value,
+            label: t(`reference.chart.unit.${value}`),
+          }))}
+          value={input.unit}
+          onChange={unit => onChange({ ...input, unit })}
+        />
+      </View>
+      <View style={isInline && styles.field}>
+        <TextField
+          label={t(`reference.chart.field.${input.unit}`)}
+          value={input.text}
+          onChangeText={text => onChange({ ...input, text })}
+          inputMode="decimal"
+          returnKeyType="done"
+          errorMessage={getErrorMessage()}
+          rightIcon={signButton}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { gap: spacing.md },
+  field: { flex: 5, paddingTop: 5 },
+  row: { flexDirection: 'row' },
+  units: { flex: 6 },
+});

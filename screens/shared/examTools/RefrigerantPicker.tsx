@@ -1,0 +1,88 @@
+import ChevronDownIcon from 'lucide-react-native/icons/chevron-down';
+import ChevronUpIcon from 'lucide-react-native/icons/chevron-up';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../../components/AppText';
+import { Icon } from '../../../components/Icon';
+import { Row, Stack } from '../../../components/Stack';
+import { Touchable } from '../../../components/Touchable';
+import { MIN_TOUCH_SIZE, radii, spacing } from '../../../consts/layout';
+import { usePalette } from '../../../hooks/usePalette';
+
+type Props = { refrigerantIds: string[]; value: string; onChange: (refrigerantId: string) => void };
+
+/** Expands inline, because the exam tools sheet that holds it is already a modal. */
+export function RefrigerantPicker({ refrigerantIds, value, onChange }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { accents, outline, page } = usePalette();
+  const [isExpanded, setIsExpanded] = useState(false);
+
+  function selectRefrigerant(refrigerantId: string): void {
+    setIsExpanded(false);
+    onChange(refrigerantId);
+  }
+
+  return (
+    <Stack gap="sm">
+      <Touchable
+        aria-label={t('reference.chart.selectedRefrigerant', { refrigerant: value })}
+        aria-expanded={isExpanded}
+        onPress={() => setIsExpanded(!isExpanded)}
+        style={[styles.field, { borderColor: outline }]}
+      >
+        <Row spread wrap>
+          <AppText tone="secondary">{t('reference.chart.refrigerant')}</AppText>
+          <Row>
+            <AppText variant="number">{value}</AppText>
+            <Icon icon={isExpanded ? ChevronUpIcon : ChevronDownIcon} tone="secondary" />
+          </Row>
+        </Row>
+      </Touchable>
+      {isExpanded && (
+        <View role="radiogroup" aria-label={t('reference.chart.refrigerant')} style={styles.grid}>
+          {refrigerantIds.map(refrigerantId => {
+            const isSelected = refrigerantId === value;
+            return (
+              <Touchable
+                key={refrigerantId}
+                role="radio"
+                aria-checked={isSelected}
+                onPress={() => selectRefrigerant(refrigerantId)}
+                style={[styles.option, { backgroundColor: isSelected ? accents.blue.tint : page }]}
+              >
+                <AppText
+                  centered
+                  variant={isSelected ? 'bodyStrong' : 'body'}
+                  tone={isSelected ? 'blue' : 'default'}
+                >
+                  {refrigerantId}
+                </AppText>
+              </Touchable>
+            );
+          })}
+        </View>
+      )}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: {
+    borderRadius: radii.dialog,
+    borderWidth: 1,
+    justifyContent: 'center',
+    minHeight: MIN_TOUCH_SIZE,
+    paddingHorizontal: spacing.md,
+  },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  option: {
+    borderRadius: radii.pill,
+    flexGrow: 1,
+    justifyContent: 'center',
+    minHeight: MIN_TOUCH_SIZE,
+    minWidth: '30%',
+    paddingHorizontal: spacing.sm,
+  },
+});

@@ -1,0 +1,42 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { type FeedbackMode, QuestionStep } from './QuestionStep';
+import type { AnsweredQuestion } from '../../../domain/answeredQuestion';
+import type { Question } from '../../../domain/types/content';
+
+type Props = {
+  questions: readonly Question[];
+  mode: FeedbackMode;
+  title: string;
+  onFinish: (answers: AnsweredQuestion[]) => void;
+};
+
+/** Asks `questions` in order, then reports the answers. */
+export function QuestionSequence({ questions, mode, title, onFinish }: Props): ReactElement | null {
+  const { t } = useTranslation();
+  const [answers, setAnswers] = useState<AnsweredQuestion[]>([]);
+  const question = questions[answers.length];
+  if (!question) return null;
+
+  const number = answers.length + 1;
+  const total = questions.length;
+  const progress = { fraction: number / total, text: t('common.countOf', { number, total }) };
+
+  function handleNext(answer: AnsweredQuestion): void {
+    const updatedAnswers = [...answers, answer];
+    if (number === total) onFinish(updatedAnswers);
+    else setAnswers(updatedAnswers);
+  }
+
+  return (
+    <QuestionStep
+      key={number}
+      question={question}
+      mode={mode}
+      title={title}
+      progress={progress}
+      onNext={handleNext}
+    />
+  );
+}
