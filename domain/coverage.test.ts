@@ -1,4 +1,4 @@
-import { calculateCoverage, type Coverage, rankWeakUnits } from './coverage';
+import { calculateCoverage, type Coverage, isUnitLocked, rankWeakUnits } from './coverage';
 import { buildQuestions, buildStats } from '../tests/support/domainBuilders';
 
 const questions = buildQuestions(4);
@@ -46,3 +46,14 @@ it('ranks the weakest unit first', () => {
 
   expect(rankWeakUnits(units).map(unit => unit.accuracyPercent)).toEqual([10, 50, 70]);
 });
+
+it.each([
+  { questionCount: 5, openQuestionCount: 0, expected: true },
+  { questionCount: 5, openQuestionCount: 1, expected: false },
+  { questionCount: 0, openQuestionCount: 0, expected: false },
+])(
+  'isUnitLocked is $expected with $openQuestionCount of $questionCount questions open',
+  ({ expected, ...counts }) => {
+    expect(isUnitLocked(counts)).toBe(expected);
+  },
+);

@@ -5,7 +5,7 @@ import { ListRow } from '../../components/ListRow';
 import { LockMark } from '../../components/LockMark';
 import { RowGroup } from '../../components/RowGroup';
 import { SelectionMark } from '../../components/SelectionMark';
-import type { UnitCoverage } from '../../domain/coverage';
+import { isUnitLocked, type UnitCoverage } from '../../domain/coverage';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useUnitTitle } from '../../hooks/useUnitTitle';
 
@@ -21,14 +21,10 @@ export function TopicList({ units, selectedUnitIds, onChange }: Props): ReactEle
   const getUnitTitle = useUnitTitle();
   const isAllSelected = selectedUnitIds.length === 0;
 
-  function renderUnit({
-    unit,
-    seenCount,
-    questionCount,
-    openQuestionCount,
-  }: UnitCoverage): ReactElement {
+  function renderUnit(coverage: UnitCoverage): ReactElement {
+    const { unit, seenCount, questionCount, openQuestionCount } = coverage;
     const title = getUnitTitle(unit.id);
-    if (openQuestionCount === 0 && questionCount > 0) {
+    if (isUnitLocked(coverage)) {
       return (
         <ListRow
           key={unit.id}

@@ -14,14 +14,15 @@ export function LinkButton({ title, url, variant = 'secondary' }: Props): ReactE
   const { t } = useTranslation();
   const { openUrl } = useServices();
   const [hasFailed, setHasFailed] = useState(false);
+
+  function openLink(): void {
+    setHasFailed(false);
+    openUrl(url).catch(() => setHasFailed(true));
+  }
+
   return (
     <Stack gap="sm">
-      <PillButton
-        variant={variant}
-        icon={ExternalLinkIcon}
-        title={title}
-        onPress={() => openUrl(url).catch(() => setHasFailed(true))}
-      />
+      <PillButton variant={variant} icon={ExternalLinkIcon} title={title} onPress={openLink} />
       {hasFailed && <Notice isAlert accent="red" message={t('common.linkFailed', { url })} />}
     </Stack>
   );

@@ -21,7 +21,7 @@ export type Offer = { plan: Plan; productId: ProductId; price: string };
  */
 export type BillingFailureReason = 'timeout' | 'unreachable' | 'unavailable' | 'refused';
 
-/** `cause` is the underlying error, for the log. */
+/** `cause` is the underlying error, when there is one. */
 export type BillingFailure = { status: 'failed'; reason: BillingFailureReason; cause?: unknown };
 
 export type OffersResult = { status: 'loaded'; offers: Offer[] } | BillingFailure;

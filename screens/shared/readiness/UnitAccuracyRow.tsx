@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../../components/ListRow';
 import { LockMark } from '../../../components/LockMark';
 import { ProgressBar } from '../../../components/ProgressBar';
-import type { UnitCoverage } from '../../../domain/coverage';
+import { isUnitLocked, type UnitCoverage } from '../../../domain/coverage';
 import { createUnitFilter } from '../../../domain/practiceFilter';
 import { READY_SCORE } from '../../../domain/readiness';
 import { useStudyNavigation } from '../../../hooks/useStudyNavigation';
@@ -12,7 +12,7 @@ import { useUnitTitle } from '../../../hooks/useUnitTitle';
 
 /** A unit's accuracy over all its answers. It opens practice in that unit. */
 export function UnitAccuracyRow({ coverage }: { coverage: UnitCoverage }): ReactElement {
-  const { unit, accuracyPercent: percent, seenCount, questionCount, openQuestionCount } = coverage;
+  const { unit, accuracyPercent: percent, seenCount, questionCount } = coverage;
   const { t } = useTranslation();
   const { openPractice } = useStudyNavigation();
   const getUnitTitle = useUnitTitle();
@@ -28,7 +28,7 @@ export function UnitAccuracyRow({ coverage }: { coverage: UnitCoverage }): React
               second: seen,
             })
       }
-      trailing={openQuestionCount === 0 ? <LockMark /> : undefined}
+      trailing={isUnitLocked(coverage) ? <LockMark /> : undefined}
       onPress={() => openPractice(createUnitFilter(unit))}
     >
       {percent !== null && (
