@@ -6,8 +6,8 @@ import { useLayout } from '../hooks/useLayout';
 
 /** Buttons of equal width, stacked when the text is large. The primary one comes last. */
 export function ButtonRow({ children }: { children: ReactNode }): ReactElement {
-  const { hasLargeText, isShort } = useLayout();
-  if (hasLargeText && !isShort) return <Stack gap="sm">{children}</Stack>;
+  const { hasLargeText, isShortWindow } = useLayout();
+  if (hasLargeText && !isShortWindow) return <Stack gap="sm">{children}</Stack>;
   return (
     <Row gap="md">
       {Children.map(children, button => button && <View style={styles.cell}>{button}</View>)}

@@ -2,10 +2,11 @@ import { parseISO } from 'date-fns/parseISO';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AppText } from './AppText';
 import { radii } from '../consts/layout';
+import { CONSTRAINED_MAX_FONT_SCALE } from '../consts/typography';
 import type { LocalDate } from '../domain/localDate';
 import { usePalette } from '../hooks/usePalette';
-import { AppText } from './AppText';
 
 const SIZE = 34;
 
@@ -33,7 +34,7 @@ export function CalendarDay({ date, isToday, isDimmed, highlight }: Props): Reac
       <AppText
         variant={isDimmed ? 'caption' : 'captionStrong'}
         tone={isSolid ? 'onPrimary' : tone}
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={CONSTRAINED_MAX_FONT_SCALE}
       >
         {parseISO(date).getDate()}
       </AppText>

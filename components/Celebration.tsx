@@ -12,30 +12,39 @@ import type { AccentName } from '../consts/palette';
 import { usePalette } from '../hooks/usePalette';
 
 const DURATION_MS = 1100;
-const SPARK_COUNT = 14;
-const SPARK_DISTANCE = 72;
-const SPARK_ACCENTS: AccentName[] = ['green', 'yellow', 'blue', 'rose', 'orange', 'purple', 'teal'];
+const PARTICLE_COUNT = 14;
+const PARTICLE_DISTANCE = 72;
+const PARTICLE_ACCENTS: AccentName[] = [
+  'green',
+  'yellow',
+  'blue',
+  'rose',
+  'orange',
+  'purple',
+  'teal',
+];
 
-function Spark({
+function Particle({
   index,
   progress,
 }: {
   index: number;
   progress: SharedValue<number>;
 }): ReactElement {
-  const { fill } = usePalette().accents[SPARK_ACCENTS[index % SPARK_ACCENTS.length] ?? 'green'];
-  const distance = SPARK_DISTANCE * (index % 2 === 0 ? 1 : 0.75);
+  const { fill } =
+    usePalette().accents[PARTICLE_ACCENTS[index % PARTICLE_ACCENTS.length] ?? 'green'];
+  const distance = PARTICLE_DISTANCE * (index % 2 === 0 ? 1 : 0.75);
   const animatedStyle = useAnimatedStyle(() => ({
     opacity: 1 - progress.get() ** 4,
     transform: [
-      { rotate: `${(index * 360) / SPARK_COUNT}deg` },
+      { rotate: `${(index * 360) / PARTICLE_COUNT}deg` },
       { translateY: -distance * progress.get() },
     ],
   }));
-  return <Animated.View style={[styles.spark, { backgroundColor: fill }, animatedStyle]} />;
+  return <Animated.View style={[styles.particle, { backgroundColor: fill }, animatedStyle]} />;
 }
 
-/** Bursts sparks from behind `children` once. With Reduce Motion the timing ends at once. */
+/** Emits particles from behind `children` on mount. Reduce Motion skips the animation. */
 export function Celebration({ children }: { children: ReactNode }): ReactElement {
   const progress = useSharedValue(0);
   useEffect(() => {
@@ -44,8 +53,8 @@ export function Celebration({ children }: { children: ReactNode }): ReactElement
 
   return (
     <View style={styles.container}>
-      {Array.from({ length: SPARK_COUNT }, (_, index) => (
-        <Spark key={index} index={index} progress={progress} />
+      {Array.from({ length: PARTICLE_COUNT }, (_, index) => (
+        <Particle key={index} index={index} progress={progress} />
       ))}
       {children}
     </View>
@@ -54,5 +63,5 @@ export function Celebration({ children }: { children: ReactNode }): ReactElement
 
 const styles = StyleSheet.create({
   container: { alignItems: 'center', justifyContent: 'center' },
-  spark: { borderRadius: 3, height: 11, position: 'absolute', width: 5 },
+  particle: { borderRadius: 3, height: 11, position: 'absolute', width: 5 },
 });

@@ -55,19 +55,19 @@ type Props = {
 export function Gauge({ value, text, accent, width }: Props): ReactElement {
   const palette = usePalette();
   const { fill } = palette.accents[accent];
-  const shownValue = useSharedValue(0);
+  const animatedValue = useSharedValue(0);
 
   useEffect(() => {
-    shownValue.set(
+    animatedValue.set(
       withTiming(value, { duration: SWEEP_DURATION_MS, easing: Easing.out(Easing.cubic) }),
     );
-  }, [shownValue, value]);
+  }, [animatedValue, value]);
 
   const arcProps = useAnimatedProps(() => ({
-    strokeDashoffset: ARC_LENGTH * (1 - shownValue.get() / 100),
+    strokeDashoffset: ARC_LENGTH * (1 - animatedValue.get() / 100),
   }));
   const knobProps = useAnimatedProps(() => {
-    const { x, y } = getPoint(shownValue.get(), ARC_RADIUS);
+    const { x, y } = getPoint(animatedValue.get(), ARC_RADIUS);
     return { cx: x, cy: y };
   });
 

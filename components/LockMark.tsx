@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { LOCKED_STYLE } from '../consts/areas';
 import { Icon } from './Icon';
+import { LOCKED_STYLE } from '../consts/areas';
 
 /** The lock at the end of a row. It adds "Locked" to the row's accessible name. */
 export function LockMark(): ReactElement {

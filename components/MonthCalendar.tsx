@@ -51,7 +51,7 @@ function WeekdayRow(): ReactElement {
 }
 
 export type MonthSelection = {
-  /** The months from `initialDate` to the month that is shown. */
+  /** The offset of the displayed month from the month of `initialDate`. */
   monthOffset: number;
   onMonthOffsetChange: (monthOffset: number) => void;
 };

@@ -14,8 +14,6 @@ export type ButtonAction = { title: string; onPress: () => void };
 type Props = ButtonAction & {
   variant?: Variant;
   icon?: LucideIcon;
-  /** The accessible name, when `title` alone is ambiguous on its screen. */
-  label?: string;
   disabled?: boolean;
   loading?: boolean;
 };
@@ -31,7 +29,6 @@ export function PillButton({
   onPress,
   variant = 'primary',
   icon,
-  label = title,
   disabled,
   loading,
 }: Props): ReactElement {
@@ -48,13 +45,13 @@ export function PillButton({
   const color = getToneColor(palette, tone);
   return (
     <Button
-      aria-label={label}
+      aria-label={title}
       title={title}
       icon={icon && <Icon icon={icon} tone={tone} size={18} />}
       {...pressHandlers}
       disabled={disabled}
       loading={loading}
-      loadingProps={{ color, 'aria-label': label }}
+      loadingProps={{ color, 'aria-label': title }}
       buttonStyle={{ backgroundColor, borderColor }}
       titleStyle={{ color }}
     />

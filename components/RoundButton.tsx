@@ -16,7 +16,7 @@ type Props = {
   onPress: () => void;
   /** Set while a toggle is on: the button takes this accent and a filled icon. */
   activeAccent?: AccentName;
-  /** Leaves out the gray disc. */
+  /** Omits the background. */
   plain?: boolean;
 };
 

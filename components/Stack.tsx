@@ -19,7 +19,7 @@ export function Stack({
 
 type RowProps = Props & { spread?: boolean; wrap?: boolean };
 
-/** A vertically centered row. `spread` pushes its ends apart. */
+/** A vertically centered row. `spread` justifies it with `space-between`. */
 export function Row({ gap = 'sm', spread, wrap, style, children }: RowProps): ReactElement {
   return (
     <View

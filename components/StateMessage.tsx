@@ -1,19 +1,19 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { AreaStyle } from '../consts/areas';
-import { COLUMN_MAX_WIDTH, DIALOG_MAX_WIDTH, spacing } from '../consts/layout';
-import { useLayout } from '../hooks/useLayout';
 import { AppText } from './AppText';
 import { Celebration } from './Celebration';
 import { IconDisc } from './IconDisc';
 import { Stack } from './Stack';
+import type { AreaStyle } from '../consts/areas';
+import { COLUMN_MAX_WIDTH, DIALOG_MAX_WIDTH, spacing } from '../consts/layout';
+import { useLayout } from '../hooks/useLayout';
 
 type Props = AreaStyle & {
   title: string;
   message?: string;
-  /** Plays the celebration around the icon once. */
-  celebrates?: boolean;
+  /** Wraps the icon in Celebration. */
+  hasCelebration?: boolean;
   children?: ReactNode;
 };
 
@@ -23,18 +23,18 @@ export function StateMessage({
   accent,
   title,
   message,
-  celebrates,
+  hasCelebration,
   children,
 }: Props): ReactElement {
-  const { isShort } = useLayout();
-  const disc = <IconDisc icon={icon} accent={accent} size={isShort ? 42 : 68} />;
+  const { isShortWindow } = useLayout();
+  const disc = <IconDisc icon={icon} accent={accent} size={isShortWindow ? 42 : 68} />;
   return (
     <Stack
       centered
-      gap={isShort ? 'xs' : 'sm'}
-      style={[styles.container, isShort && styles.shortContainer]}
+      gap={isShortWindow ? 'xs' : 'sm'}
+      style={[styles.container, isShortWindow && styles.shortContainer]}
     >
-      {celebrates ? <Celebration>{disc}</Celebration> : disc}
+      {hasCelebration ? <Celebration>{disc}</Celebration> : disc}
       <AppText role="heading" variant="number" centered>
         {title}
       </AppText>

@@ -6,8 +6,10 @@ export const fonts = {
   display: 'Poppins_600SemiBold',
 } as const;
 
+/** The font scale limit in headers and fixed-size cells, which cannot grow with their text. */
+export const CONSTRAINED_MAX_FONT_SCALE = 1.4;
+
 export const textStyles = {
-  hero: { fontFamily: fonts.display, fontSize: 44, lineHeight: 56 },
   largeTitle: { fontFamily: fonts.display, fontSize: 26, lineHeight: 36 },
   number: { fontFamily: fonts.display, fontSize: 20, lineHeight: 28 },
   largeStem: { fontFamily: fonts.semiBold, fontSize: 22, lineHeight: 32 },

@@ -21,7 +21,7 @@ export type ReferenceLoaders = {
   loadExamDayTopics(): ExamDayTopic[];
 };
 
-/** The pack as an entry point hands it in. Units and lessons are in course order. */
+/** The raw pack that an entry point passes to App. Units and lessons are in course order. */
 export type ContentPack = {
   manifest: ContentManifest;
   units: Unit[];

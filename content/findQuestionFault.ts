@@ -10,7 +10,7 @@ const REQUIRED_TEXT_FIELDS = [
 ] as const;
 const BOOLEAN_FIELDS = ['freeTier', 'supportsTrueFalse'] as const;
 
-function isText(value: unknown): value is string {
+function isNonEmptyString(value: unknown): value is string {
   return typeof value === 'string' && value.trim() !== '';
 }
 
@@ -33,20 +33,22 @@ export function findQuestionFault(
   if (typeof record !== 'object' || record === null) return 'the record is not an object';
   const question: Partial<Record<keyof Question, unknown>> = record;
 
-  const emptyField = REQUIRED_TEXT_FIELDS.find(field => !isText(question[field]));
+  const emptyField = REQUIRED_TEXT_FIELDS.find(field => !isNonEmptyString(question[field]));
   if (emptyField) return `${emptyField} is not a non-empty string`;
   const nonBooleanField = BOOLEAN_FIELDS.find(field => typeof question[field] !== 'boolean');
   if (nonBooleanField) return `${nonBooleanField} is not a boolean`;
-  if (question.relatedRule !== undefined && !isText(question.relatedRule)) {
+  if (question.relatedRule !== undefined && !isNonEmptyString(question.relatedRule)) {
     return 'relatedRule is not a non-empty string';
   }
-  if (!isOptionList(question.options, isText)) {
+  if (!isOptionList(question.options, isNonEmptyString)) {
     return `options is not ${OPTION_COUNT} non-empty strings`;
   }
   if (!isOptionIndex(question.correctIndex)) {
     return `correctIndex ${JSON.stringify(question.correctIndex)} is not an index into options`;
   }
-  if (!isOptionList(question.optionRationales, entry => entry === null || isText(entry))) {
+  if (
+    !isOptionList(question.optionRationales, entry => entry === null || isNonEmptyString(entry))
+  ) {
     return `optionRationales is not ${OPTION_COUNT} strings or nulls`;
   }
   const unit = unitsById.get(String(question.topic));

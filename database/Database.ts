@@ -80,14 +80,14 @@ export class Database {
     );
   }
 
-  /** Returns undefined when the event at `eventIndex` is damaged. */
+  /** Returns undefined when the event at `eventIndex` is corrupt. */
   async readEvent(eventIndex: number): Promise<ProgressEvent | undefined> {
     const lines = await this.readChunk(getChunkIndex(eventIndex));
     return decodeLine(lines[eventIndex % CHUNK_SIZE], currentFormatDecoder);
   }
 
-  /** Reads the first `eventCount` events. `damagedCount` counts those that are unreadable. */
-  async readEvents(eventCount: number): Promise<{ events: ProgressEvent[]; damagedCount: number }> {
+  /** Reads the first `eventCount` events. `corruptCount` counts those that are unreadable. */
+  async readEvents(eventCount: number): Promise<{ events: ProgressEvent[]; corruptCount: number }> {
     const { generation } = this;
     const events: ProgressEvent[] = [];
     for (let start = 0; start < eventCount; start += CHUNK_SIZE) {
@@ -104,7 +104,7 @@ export class Database {
     if (generation !== this.generation) {
       throw new Error(`Generation ${generation.sequence} was replaced while its log was read`);
     }
-    return { events, damagedCount: eventCount - events.length };
+    return { events, corruptCount: eventCount - events.length };
   }
 
   /**

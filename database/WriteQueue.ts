@@ -58,8 +58,9 @@ export class WriteQueue {
       }
       this.setFailed(false);
     } catch (error) {
-      if (!this.hasFailed)
+      if (!this.hasFailed) {
         this.logError(`Writing key ${this.pendingEntries[0]?.[0]} failed`, error);
+      }
       this.retryTimer = setTimeout(() => void this.flushWrites(), RETRY_DELAY_MS);
       this.setFailed(true);
     }

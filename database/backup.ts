@@ -21,16 +21,16 @@ const envelopeSchema = versionedSchema.extend({
 /** A backup never holds the entitlement: only the store can grant one. */
 export type Backup = { exportedAt: string; settings: Settings; events: ProgressEvent[] };
 
-export type BackupFault = 'empty' | 'foreign' | 'truncated' | 'newerVersion' | 'damaged';
+export type BackupFault = 'empty' | 'unknownFormat' | 'truncated' | 'newerVersion' | 'corrupt';
 
-export type BackupParseResult = { backup: Backup } | { fault: BackupFault };
+type BackupParseResult = { backup: Backup } | { fault: BackupFault };
 
 export function serializeBackup(backup: Backup): string {
   const schemaVersion = getSchemaVersion(MIGRATIONS);
   return JSON.stringify({ format: BACKUP_FORMAT, schemaVersion, ...backup });
 }
 
-function isPartOfBackup(text: string): boolean {
+function isBackupFragment(text: string): boolean {
   return text.includes(BACKUP_FORMAT) || JSON.stringify({ format: BACKUP_FORMAT }).startsWith(text);
 }
 
@@ -43,18 +43,18 @@ export function parseBackup(
   if (text === '') return { fault: 'empty' };
 
   const json = parseJson(text);
-  if (json === undefined) return { fault: isPartOfBackup(text) ? 'truncated' : 'foreign' };
-  if (!formatSchema.safeParse(json).success) return { fault: 'foreign' };
+  if (json === undefined) return { fault: isBackupFragment(text) ? 'truncated' : 'unknownFormat' };
+  if (!formatSchema.safeParse(json).success) return { fault: 'unknownFormat' };
 
   const storedVersion = versionedSchema.safeParse(json).data?.schemaVersion ?? 0;
   if (storedVersion > getSchemaVersion(migrations)) return { fault: 'newerVersion' };
 
   const envelope = envelopeSchema.safeParse(json).data;
-  if (!envelope) return { fault: 'damaged' };
+  if (!envelope) return { fault: 'corrupt' };
 
   const decoder = createRecordDecoder(storedVersion, migrations);
   const settings = decoder.decodeSettings(envelope.settings);
   const events = envelope.events.map(decoder.decodeEvent);
-  if (!settings || !events.every(event => event !== undefined)) return { fault: 'damaged' };
+  if (!settings || !events.every(event => event !== undefined)) return { fault: 'corrupt' };
   return { backup: { exportedAt: envelope.exportedAt, settings, events } };
 }

@@ -5,7 +5,7 @@ import type { ProgressEvent } from '../domain/types/events';
 /** A chunk holds up to this many events, one JSON value per line. */
 export const CHUNK_SIZE = 100;
 
-/** Stands in for a record that was quarantined. In a chunk it keeps the later events' positions. */
+/** Replaces a quarantined record. In a chunk it preserves the offsets of the later events. */
 export const TOMBSTONE = 'null';
 
 const LINE_OFFSET_PATTERN = /^\{"offset":(\d\d?),/;
@@ -19,7 +19,7 @@ function parseLineOffset(line = ''): number | undefined {
   return match ? Number(match[1]) : undefined;
 }
 
-/** Returns the lines of `text`, each at its own offset even when damage has split or joined others. */
+/** Returns the lines of `text`, each at its offset even if corruption split or joined others. */
 export function splitChunk(text: string | null): string[] {
   const storedLines = text?.split('\n') ?? [];
   if (parseLineOffset(storedLines.at(-1)) === storedLines.length - 1) return storedLines;
@@ -41,7 +41,7 @@ export function encodeLine(event: ProgressEvent, eventIndex: number): string {
   return JSON.stringify({ offset: eventIndex % CHUNK_SIZE, ...event });
 }
 
-/** Returns undefined for a missing, damaged or tombstoned line. */
+/** Returns undefined for a missing, corrupt or tombstoned line. */
 export function decodeLine(
   line: string | undefined,
   decoder: RecordDecoder,

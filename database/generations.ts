@@ -11,17 +11,17 @@ import {
   parseKeyGeneration,
 } from './keys';
 import type { KeyValueStorage, StorageEntry } from './keyValueStorage';
-import type { DamagedRecord } from './replayLog';
+import type { CorruptRecord } from './replayLog';
 import { generationSchema } from './schemas';
 import type { Settings } from '../domain/types/settings';
 
 type GenerationRecords = {
   settings: Settings | null;
   eventLines: readonly string[];
-  damagedRecords?: readonly DamagedRecord[];
+  corruptRecords?: readonly CorruptRecord[];
 };
 
-/** `keyPrefix` is a check value. Without it, one changed digit would be read as a Reset. */
+/** `keyPrefix` is redundant, as an integrity check. A corrupt `sequence` would read as a Reset. */
 export function encodeGeneration(generation: Generation): string {
   return JSON.stringify({ ...generation, keyPrefix: getKeyPrefix(generation) });
 }
@@ -59,11 +59,11 @@ async function removeKeys(
 export async function commitGeneration(
   storage: KeyValueStorage,
   generation: Generation,
-  { settings, eventLines, damagedRecords = [] }: GenerationRecords,
+  { settings, eventLines, corruptRecords = [] }: GenerationRecords,
 ): Promise<void> {
-  const entries = damagedRecords.map(({ key, damagedText }): StorageEntry => [
+  const entries = corruptRecords.map(({ key, corruptText }): StorageEntry => [
     getQuarantineKey(generation, key),
-    damagedText,
+    corruptText,
   ]);
   for (let start = 0; start < eventLines.length; start += CHUNK_SIZE) {
     const chunk = joinChunk(eventLines.slice(start, start + CHUNK_SIZE));

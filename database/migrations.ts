@@ -32,7 +32,7 @@ export function createRecordDecoder(
         record,
       );
     } catch {
-      // A migration runs before validation, so a damaged `record` can make it throw.
+      // A migration runs before validation, so a corrupt `record` can make it throw.
       return undefined;
     }
   }

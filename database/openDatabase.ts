@@ -9,7 +9,7 @@ import type { Entitlement } from '../domain/types/entitlement';
 import type { Progress } from '../domain/types/progress';
 import type { Settings } from '../domain/types/settings';
 
-export type OpenedDatabase = {
+type OpenedDatabase = {
   database: Database;
   /** Null until onboarding is complete. */
   settings: Settings | null;
@@ -21,14 +21,14 @@ export type OpenedDatabase = {
 /** Commits the upgraded records as a new generation, and opens that. */
 async function migrateDatabase(
   options: DatabaseOptions,
-  { generation, settings, replayedEvents, damagedRecords }: StoredData,
+  { generation, settings, replayedEvents, corruptRecords }: StoredData,
 ): Promise<OpenedDatabase> {
   await commitGeneration(
     options.storage,
     { schemaVersion: getSchemaVersion(options.migrations), sequence: generation.sequence + 1 },
-    { settings, eventLines: replayedEvents.map(encodeLine), damagedRecords },
+    { settings, eventLines: replayedEvents.map(encodeLine), corruptRecords },
   );
-  return { ...(await openDatabase(options)), hasQuarantinedRecords: damagedRecords.length > 0 };
+  return { ...(await openDatabase(options)), hasQuarantinedRecords: corruptRecords.length > 0 };
 }
 
 /**
@@ -37,7 +37,7 @@ async function migrateDatabase(
  */
 export async function openDatabase(options: DatabaseOptions): Promise<OpenedDatabase> {
   const stored = await readStoredData(options);
-  const { generation, damagedRecords, settings, entitlement, progress } = stored;
+  const { generation, corruptRecords, settings, entitlement, progress } = stored;
   if (generation.schemaVersion < getSchemaVersion(options.migrations)) {
     return migrateDatabase(options, stored);
   }
@@ -48,9 +48,9 @@ export async function openDatabase(options: DatabaseOptions): Promise<OpenedData
   if (stored.isFirstLaunch) {
     writeQueue.enqueueWrite(ACTIVE_GENERATION_KEY, encodeGeneration(generation));
   }
-  for (const { key, damagedText, repairedText } of damagedRecords) {
-    options.logError(`Quarantined the damaged record at key ${key}`, undefined);
-    writeQueue.enqueueWrite(getQuarantineKey(generation, key), damagedText);
+  for (const { key, corruptText, repairedText } of corruptRecords) {
+    options.logError(`Quarantined the corrupt record at key ${key}`, undefined);
+    writeQueue.enqueueWrite(getQuarantineKey(generation, key), corruptText);
     writeQueue.enqueueWrite(key, repairedText);
   }
   if (stored.replayedEvents.length >= SNAPSHOT_INTERVAL) database.saveSnapshot(progress);
@@ -60,6 +60,6 @@ export async function openDatabase(options: DatabaseOptions): Promise<OpenedData
     settings: settings && reconcileSettings(settings, progress),
     entitlement,
     progress,
-    hasQuarantinedRecords: damagedRecords.length > 0,
+    hasQuarantinedRecords: corruptRecords.length > 0,
   };
 }

@@ -12,7 +12,7 @@ import {
 } from './keys';
 import { createRecordDecoder, getSchemaVersion } from './migrations';
 import { parseJson } from './parseJson';
-import { type DamagedRecord, type LogReplay, replayLog } from './replayLog';
+import { type CorruptRecord, type LogReplay, replayLog } from './replayLog';
 import { entitlementSchema, versionedSchema } from './schemas';
 import { decodeSnapshot } from './snapshot';
 import { type Entitlement, FREE_ENTITLEMENT } from '../domain/types/entitlement';
@@ -65,7 +65,7 @@ async function readSnapshot(
 export async function readStoredData(options: DatabaseOptions): Promise<StoredData> {
   const { storage, migrations } = options;
   const schemaVersion = getSchemaVersion(migrations);
-  const damagedRecords: DamagedRecord[] = [];
+  const corruptRecords: CorruptRecord[] = [];
 
   async function readRecord<Value>(
     key: string,
@@ -74,8 +74,9 @@ export async function readStoredData(options: DatabaseOptions): Promise<StoredDa
     const text = await storage.getItem(key);
     if (text === null || text === TOMBSTONE) return undefined;
     const value = decodeRecord(parseJson(text));
-    if (value === undefined)
-      damagedRecords.push({ key, damagedText: text, repairedText: TOMBSTONE });
+    if (value === undefined) {
+      corruptRecords.push({ key, corruptText: text, repairedText: TOMBSTONE });
+    }
     return value;
   }
 
@@ -89,9 +90,9 @@ export async function readStoredData(options: DatabaseOptions): Promise<StoredDa
   const inferredGeneration = storedGeneration ? undefined : inferActiveGeneration(keys);
   if (inferredGeneration) {
     assertSupportedVersion(inferredGeneration, schemaVersion);
-    damagedRecords.push({
+    corruptRecords.push({
       key: ACTIVE_GENERATION_KEY,
-      damagedText: generationText ?? '',
+      corruptText: generationText ?? '',
       repairedText: encodeGeneration(inferredGeneration),
     });
   }
@@ -107,7 +108,7 @@ export async function readStoredData(options: DatabaseOptions): Promise<StoredDa
 
   return {
     ...replay,
-    damagedRecords: [...damagedRecords, ...replay.damagedRecords],
+    corruptRecords: [...corruptRecords, ...replay.corruptRecords],
     generation,
     isFirstLaunch: !storedGeneration && !inferredGeneration,
     hasRemovableGenerations: !inferredGeneration && hasRemovableGenerations(keys, generation),

@@ -8,14 +8,14 @@ import type { ProgressEvent } from '../domain/types/events';
 import type { Progress } from '../domain/types/progress';
 
 /** A stored value that failed validation, and the value that replaces it. */
-export type DamagedRecord = { key: string; damagedText: string; repairedText: string };
+export type CorruptRecord = { key: string; corruptText: string; repairedText: string };
 
 export type LogReplay = {
   progress: Progress;
   replayedEvents: ProgressEvent[];
   /** The lines of the chunk that the next event extends. */
   openChunkLines: string[];
-  damagedRecords: DamagedRecord[];
+  corruptRecords: CorruptRecord[];
 };
 
 type ReplayRequest = {
@@ -34,7 +34,7 @@ export async function replayLog(request: ReplayRequest): Promise<LogReplay> {
     progress,
     replayedEvents: [],
     openChunkLines: [],
-    damagedRecords: [],
+    corruptRecords: [],
   };
   const chunkCount = Math.max(
     countChunks(keys, generation),
@@ -66,7 +66,7 @@ export async function replayLog(request: ReplayRequest): Promise<LogReplay> {
 
     const repairedText = joinChunk(lines);
     if (repairedText !== text) {
-      replay.damagedRecords.push({ key, damagedText: text ?? '', repairedText });
+      replay.corruptRecords.push({ key, corruptText: text ?? '', repairedText });
     }
     replay.openChunkLines = lineCount < CHUNK_SIZE ? lines : [];
   }

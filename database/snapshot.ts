@@ -1,6 +1,6 @@
 import type { Progress } from '../domain/types/progress';
 
-/** Raise this when `Progress` or a reducer changes. An older snapshot is rebuilt from the log. */
+/** Increment when `Progress` or a reducer changes. Older snapshots are rebuilt from the log. */
 export const SNAPSHOT_VERSION = 1;
 
 /** Returns a hexadecimal digest of `text`. */
@@ -19,7 +19,7 @@ export async function encodeSnapshot(
 }
 
 /**
- * Returns undefined for a damaged or outdated snapshot. The digest proves that the body is what
+ * Returns undefined for a corrupt or outdated snapshot. The digest proves that the body is what
  * `encodeSnapshot` wrote, which is both stricter and faster than validating each field.
  */
 export async function decodeSnapshot(

@@ -27,7 +27,7 @@ function readUrlOptions(): LaunchOptions {
   return options;
 }
 
-/** Runs App on the stand-ins. On a phone, the developer menu relaunches it with other options. */
+/** Runs App with the fakes. On a phone, the developer menu relaunches it with other options. */
 export function DevApp(): ReactElement | null {
   const [services, setServices] = useState<Services | null>(null);
 

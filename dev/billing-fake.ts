@@ -51,7 +51,7 @@ type BillingFakeOptions = {
   getTimeMs?: () => number;
 };
 
-export type BillingFake = BillingService & { setMode(mode: BillingFakeMode): void };
+type BillingFake = BillingService & { setMode(mode: BillingFakeMode): void };
 
 function waitForDuration(durationMs: number): Promise<void> {
   return new Promise(resolve => setTimeout(resolve, durationMs));

@@ -49,7 +49,7 @@ function createPlatformServices({ reminderPermission }: LaunchOptions): Platform
   };
 }
 
-/** Stores the chosen scenario, if any, and returns the services with the stand-ins in place. */
+/** Stores `options.scenarioName`, if set, and returns the services with the fakes injected. */
 export async function createDevServices(options: LaunchOptions): Promise<Services> {
   if (options.scenarioName) {
     const scenario: Scenario = SCENARIOS[options.scenarioName](Date.now());

@@ -23,7 +23,7 @@ export type HistoryPlan = {
   bank: readonly Question[];
   dayCount: number;
   practiceAnswersPerDay: number;
-  /** The chance of a correct answer on the first and on the last day. */
+  /** The probability of a correct answer on the first and on the last day. */
   accuracyRange: [first: number, last: number];
   /** A time on the last day. */
   endTimeMs: number;
@@ -81,7 +81,7 @@ function createMockEvents(
   ];
 }
 
-/** Generates the event log of a learner who follows `plan` and retries most misses the same day. */
+/** Generates the event log of a learner who follows `plan` and retries each miss the same day. */
 export function generateHistory(plan: HistoryPlan): ProgressEvent[] {
   const {
     dayCount,

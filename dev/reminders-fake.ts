@@ -4,7 +4,7 @@ import type {
   ReminderService,
 } from '../services/reminders/ReminderService';
 
-export type RemindersFake = ReminderService & {
+type RemindersFake = ReminderService & {
   /** What the system reports. A request grants an undetermined permission. */
   permission: ReminderPermission;
   scheduledReminder: Reminder | null;

@@ -1,6 +1,6 @@
 import type { KeyValueStorage } from '../database/keyValueStorage';
 
-export type MemoryStorage = KeyValueStorage & { values: Map<string, string> };
+type MemoryStorage = KeyValueStorage & { values: Map<string, string> };
 
 export function createMemoryStorage(values = new Map<string, string>()): MemoryStorage {
   return {
@@ -35,7 +35,7 @@ type StorageFaults = {
 export type FaultyStorage = MemoryStorage & {
   /** Can be changed at any time. */
   faults: StorageFaults;
-  /** Called after each key is written or removed: `values` is what a kill would then leave. */
+  /** Called after each key is written or removed: `values` is the state after a crash there. */
   onWrite?: (key: string) => void;
 };
 
@@ -54,8 +54,9 @@ export function createFaultyStorage(values = new Map<string, string>()): FaultyS
   }
 
   async function getItem(key: string): Promise<string | null> {
-    if (faults.readDelayMs > 0)
+    if (faults.readDelayMs > 0) {
       await new Promise(resolve => setTimeout(resolve, faults.readDelayMs));
+    }
     if (faults.unreadableKeys?.test(key)) throw new Error(`I/O error reading key ${key}`);
     const value = values.get(key) ?? null;
     if (countBytes(value ?? '') > MAX_READABLE_VALUE_BYTES) {

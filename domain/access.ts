@@ -9,11 +9,11 @@ export type AccessContext = { isPaid: boolean; hasStartedCoreMock: boolean };
 
 export type AccessRequest =
   | { kind: 'lesson'; lesson: Pick<Lesson, 'order'> }
-  /** A question outside a lesson quiz, a mock and Weak Spots, which bring their own questions. */
+  /** A question in Practice, Lightning, Review or Search. Other modes do not gate questions. */
   | { kind: 'question'; question: Pick<Question, 'freeTier'> }
   /** A new attempt. An existing attempt can always be finished and reviewed. */
   | { kind: 'mock'; examId: MockExamId }
-  /** Key numbers and refrigerant cards. */
+  /** Key numbers, rule changes and refrigerant cards. */
   | { kind: 'paidReference' };
 
 function isInFreeTier(context: AccessContext, request: AccessRequest): boolean {
@@ -38,7 +38,10 @@ export function isFreePassComplete(passQuestionIds: readonly string[]): boolean 
   return passQuestionIds.length >= FREE_QUESTION_COUNT;
 }
 
-/** Returns the pass over the free questions after `questionId` is answered in Practice. */
+/**
+ * Returns `passQuestionIds` after `questionId` is answered in Practice. A pass is one iteration
+ * over the free questions, and an answer after a complete pass starts the next.
+ */
 export function advanceFreePass(passQuestionIds: readonly string[], questionId: string): string[] {
   if (isFreePassComplete(passQuestionIds)) return [questionId];
   return [...new Set([...passQuestionIds, questionId])];

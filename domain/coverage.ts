@@ -20,6 +20,14 @@ export type UnitCoverage = Coverage & {
   openSeenCount: number;
 };
 
+/** A unit with no valid question is empty, not locked. */
+export function isUnitLocked({
+  questionCount,
+  openQuestionCount,
+}: Pick<UnitCoverage, 'questionCount' | 'openQuestionCount'>): boolean {
+  return questionCount > 0 && openQuestionCount === 0;
+}
+
 export function calculateCoverage(questions: readonly Question[], stats: QuestionStats): Coverage {
   let seenCount = 0;
   let attemptCount = 0;
@@ -35,11 +43,14 @@ export function calculateCoverage(questions: readonly Question[], stats: Questio
   return { questionCount: questions.length, seenCount, attemptCount, accuracyPercent };
 }
 
+/** Returns a copy of `units` in ascending `accuracyPercent`, where null counts as 0. */
+export function sortByAccuracy<Entry extends Coverage>(units: readonly Entry[]): Entry[] {
+  return [...units].sort((a, b) => (a.accuracyPercent ?? 0) - (b.accuracyPercent ?? 0));
+}
+
 /** Returns the entries with enough answers and an accuracy under 80%, weakest first. */
 export function rankWeakUnits<Entry extends Coverage>(units: readonly Entry[]): Entry[] {
-  const getAccuracy = (unit: Entry): number => unit.accuracyPercent ?? 0;
-  return units
+  return sortByAccuracy(units)
     .filter(unit => unit.attemptCount >= MIN_WEAK_UNIT_ATTEMPTS)
-    .filter(unit => getAccuracy(unit) < WEAK_UNIT_MAX_PERCENT)
-    .sort((a, b) => getAccuracy(a) - getAccuracy(b));
+    .filter(unit => (unit.accuracyPercent ?? 0) < WEAK_UNIT_MAX_PERCENT);
 }

@@ -38,7 +38,7 @@ export function getEarnedTypes(sectionScores: readonly SectionScore[]): SectionI
   return passedIds.includes('core') ? passedIds.filter(sectionId => sectionId !== 'core') : [];
 }
 
-export type UnitMisses = { unitId: string; missedCount: number; lessonId: string };
+type UnitMisses = { unitId: string; missedCount: number; lessonId: string };
 
 function rankGroups(
   questions: readonly Question[],

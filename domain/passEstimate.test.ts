@@ -92,8 +92,8 @@ describe('estimatePassProbability', () => {
 describe('getPassOutlook', () => {
   it.each([
     [0.349, 'unlikely'],
-    [0.35, 'tossUp'],
-    [0.649, 'tossUp'],
+    [0.35, 'uncertain'],
+    [0.649, 'uncertain'],
     [0.65, 'likely'],
     [0.899, 'likely'],
     [0.9, 'veryLikely'],

@@ -14,12 +14,12 @@ const MAX_WRONG_COUNT = MOCK_SECTION_SIZE - MOCK_PASS_COUNT;
 const VERY_LIKELY_PROBABILITY = 0.9;
 /** At most 0.9^4, so that a target whose four sections all say `book` is at least `likely`. */
 const LIKELY_PROBABILITY = 0.65;
-const TOSS_UP_PROBABILITY = 0.35;
+const UNCERTAIN_PROBABILITY = 0.35;
 
 /** Probabilities from 0 to 1, with `low <= probability <= high`. */
 export type PassEstimate = { probability: number; low: number; high: number };
 
-export type PassOutlook = 'unlikely' | 'tossUp' | 'likely' | 'veryLikely';
+export type PassOutlook = 'unlikely' | 'uncertain' | 'likely' | 'veryLikely';
 
 /** Returns the binomial probability to pass a section at a known per-question `accuracy`. */
 export function calculateBinomialPassProbability(accuracy: number): number {
@@ -85,5 +85,5 @@ export function estimatePassProbability(
 export function getPassOutlook({ probability }: PassEstimate): PassOutlook {
   if (probability >= VERY_LIKELY_PROBABILITY) return 'veryLikely';
   if (probability >= LIKELY_PROBABILITY) return 'likely';
-  return probability >= TOSS_UP_PROBABILITY ? 'tossUp' : 'unlikely';
+  return probability >= UNCERTAIN_PROBABILITY ? 'uncertain' : 'unlikely';
 }

@@ -27,14 +27,14 @@ export function getWeakSpots(pool: readonly Question[], stats: QuestionStats): Q
   return sortByLastSeen(weakSpots, stats);
 }
 
-export type ReviewQueue = {
+type ReviewQueue = {
   /** Most overdue first. */
   dueQuestions: Question[];
   /** Days until the next question that is not due yet, or null when none is scheduled. */
   daysUntilNextReview: number | null;
 };
 
-/** Returns the reviews of `pool`. A weak spot waits in Weak Spots until it is cleared. */
+/** Returns the reviews of `pool`. Questions with `inWeakSpots` set are excluded. */
 export function getReviewQueue(
   pool: readonly Question[],
   stats: QuestionStats,

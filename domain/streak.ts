@@ -9,7 +9,7 @@ function findConsecutiveDays(dayLogs: readonly DayLog[], date: LocalDate): DayLo
   );
 }
 
-function withStreak(profile: Profile, streak: number, lastActiveDate: LocalDate): Profile {
+function applyStreak(profile: Profile, streak: number, lastActiveDate: LocalDate): Profile {
   return { ...profile, streak, bestStreak: Math.max(profile.bestStreak, streak), lastActiveDate };
 }
 
@@ -20,15 +20,15 @@ export function updateStreak(
   dayLogs: readonly DayLog[],
 ): Profile {
   const { lastActiveDate, streak } = profile;
-  if (lastActiveDate === null) return withStreak(profile, 1, date);
+  if (lastActiveDate === null) return applyStreak(profile, 1, date);
   if (date === lastActiveDate) return profile;
-  if (countDaysBetween(lastActiveDate, date) === 1) return withStreak(profile, streak + 1, date);
+  if (countDaysBetween(lastActiveDate, date) === 1) return applyStreak(profile, streak + 1, date);
 
   // After a missed day or a clock change, the logged days decide, so no day counts twice. An
   // earlier `date` replaces the streak only with a longer one, as when a future date is corrected.
   const consecutiveDays = findConsecutiveDays(dayLogs, date);
   if (date < lastActiveDate && consecutiveDays.length <= streak) return profile;
-  return withStreak(profile, consecutiveDays.length, consecutiveDays.at(-1)?.date ?? date);
+  return applyStreak(profile, consecutiveDays.length, consecutiveDays.at(-1)?.date ?? date);
 }
 
 /** Returns the streak to display: 0 once a whole day before `today` has been missed. */

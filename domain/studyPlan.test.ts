@@ -3,7 +3,7 @@ import {
   buildStudyPlan,
   getNextStep,
   type PlanItem,
-  type SectionStanding,
+  type SectionPlanInput,
   type StudyPlanInput,
 } from './studyPlan';
 import type { StudySchedule } from './studySchedule';
@@ -29,7 +29,7 @@ function buildCoverage(overrides: Partial<UnitCoverage> = {}): UnitCoverage {
   };
 }
 
-function buildSection(overrides: Partial<SectionStanding> = {}): SectionStanding {
+function buildSection(overrides: Partial<SectionPlanInput> = {}): SectionPlanInput {
   return {
     sectionId: 'core',
     advice: 'needsMocks',
@@ -158,7 +158,7 @@ describe('practice', () => {
 });
 
 describe('the mock', () => {
-  type MockCase = [string, Partial<SectionStanding>, Partial<StudyPlanInput>];
+  type MockCase = [string, Partial<SectionPlanInput>, Partial<StudyPlanInput>];
   const afterFreeMock = { access: { ...FREE_ACCESS, hasStartedCoreMock: true } };
 
   it.each<MockCase>([
@@ -194,7 +194,7 @@ describe('the mock', () => {
 });
 
 describe('getNextStep', () => {
-  it.each<[Partial<SectionStanding>, string]>([
+  it.each<[Partial<SectionPlanInput>, string]>([
     [{}, 'lesson'],
     [{ hasMockInProgress: true }, 'mock'],
     [{ unfinishedLessons: [], hasMockToday: true, advice: 'needsMocks' }, 'mock'],

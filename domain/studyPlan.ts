@@ -1,14 +1,14 @@
 import { type AccessContext, getAccess } from './access';
 import type { BookingAdvice } from './bookingAdvice';
 import { sumValues } from './collections';
-import { rankWeakUnits, type UnitCoverage } from './coverage';
+import { rankWeakUnits, sortByAccuracy, type UnitCoverage } from './coverage';
 import { FINAL_MOCK_DAY_COUNT, type StudySchedule } from './studySchedule';
 import type { Lesson, SectionId, Unit } from './types/content';
 
-/** With this share of a section's questions seen, a mock is worth taking before its lessons end. */
+/** The fraction of seen questions from which a mock is planned despite unfinished lessons. */
 const MOCK_MIN_SEEN_SHARE = 0.5;
 
-export type SectionStanding = {
+export type SectionPlanInput = {
   sectionId: SectionId;
   advice: BookingAdvice;
   units: UnitCoverage[];
@@ -19,7 +19,7 @@ export type SectionStanding = {
 };
 
 export type StudyPlanInput = {
-  sections: SectionStanding[];
+  sections: SectionPlanInput[];
   schedule: StudySchedule;
   access: AccessContext;
   dueReviewCount: number;
@@ -34,7 +34,7 @@ export type PlanItem =
   | { kind: 'sectionPractice' | 'mock'; sectionId: SectionId }
   | { kind: 'unlock' };
 
-function getOpenLessons(section: SectionStanding, access: AccessContext): Lesson[] {
+function getOpenLessons(section: SectionPlanInput, access: AccessContext): Lesson[] {
   return section.unfinishedLessons.filter(
     lesson => getAccess(access, { kind: 'lesson', lesson }) === 'open',
   );
@@ -50,28 +50,19 @@ function planLesson({ sections, schedule, access }: StudyPlanInput): PlanItem | 
 }
 
 /** Picks the weakest unit, or the first with unseen questions, or else the least accurate. */
-function planUnitPractice(sections: readonly SectionStanding[]): PlanItem | null {
+function planUnitPractice(sections: readonly SectionPlanInput[]): PlanItem | null {
   const units = sections
     .flatMap(section => section.units)
     .filter(unit => unit.openQuestionCount > 0);
   const [weakestUnit] = rankWeakUnits(units);
-  if (weakestUnit) {
-    return {
-      kind: 'practice',
-      unit: weakestUnit.unit,
-      accuracyPercent: weakestUnit.accuracyPercent,
-    };
-  }
   const unseenUnit = units.find(unit => unit.openSeenCount < unit.openQuestionCount);
-  if (unseenUnit) return { kind: 'practice', unit: unseenUnit.unit, accuracyPercent: null };
+  if (!weakestUnit && unseenUnit) {
+    return { kind: 'practice', unit: unseenUnit.unit, accuracyPercent: null };
+  }
 
-  const [leastAccurate] = units.sort((a, b) => (a.accuracyPercent ?? 0) - (b.accuracyPercent ?? 0));
-  if (!leastAccurate) return null;
-  return {
-    kind: 'practice',
-    unit: leastAccurate.unit,
-    accuracyPercent: leastAccurate.accuracyPercent,
-  };
+  const coverage = weakestUnit ?? sortByAccuracy(units)[0];
+  if (!coverage) return null;
+  return { kind: 'practice', unit: coverage.unit, accuracyPercent: coverage.accuracyPercent };
 }
 
 function planPractice({ sections, access }: StudyPlanInput): PlanItem | null {
@@ -81,7 +72,7 @@ function planPractice({ sections, access }: StudyPlanInput): PlanItem | null {
   return planUnitPractice(sections);
 }
 
-function isMockDue(section: SectionStanding, { schedule, access }: StudyPlanInput): boolean {
+function isMockDue(section: SectionPlanInput, { schedule, access }: StudyPlanInput): boolean {
   if (section.advice === 'book' || section.hasMockToday) return false;
   if (getAccess(access, { kind: 'mock', examId: section.sectionId }) === 'locked') return false;
 
@@ -117,8 +108,8 @@ export function buildStudyPlan(input: StudyPlanInput): PlanItem[] {
 }
 
 /**
- * Returns the one step that does most for `sectionId`, or for the first other section that needs
- * work when that one is ready to book. Null when every section is.
+ * Returns the highest-priority item for `sectionId`. When its advice is `book`, uses the first
+ * section with other advice, and returns null when there is none.
  */
 export function getNextStep(sectionId: SectionId, input: StudyPlanInput): PlanItem | null {
   const unreadySections = input.sections.filter(({ advice }) => advice !== 'book');
@@ -126,7 +117,7 @@ export function getNextStep(sectionId: SectionId, input: StudyPlanInput): PlanIt
     unreadySections.find(candidate => candidate.sectionId === sectionId) ?? unreadySections[0];
   if (!section) return null;
 
-  // The daily list spaces mocks out. Here a missing mock is the step even if one was taken today.
+  // `buildStudyPlan` allows one mock per section and day. Here `needsMocks` overrides that limit.
   const hasMockToday = section.hasMockToday && section.advice !== 'needsMocks';
   const sectionInput: StudyPlanInput = {
     ...input,

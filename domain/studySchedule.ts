@@ -37,7 +37,7 @@ function calculateLessonsPerDay(lessonCount: number, daysLeft: number): number {
   return Math.ceil(Math.max(preferredRate, lessonCount / daysLeft));
 }
 
-/** Spreads what is left over the days that are left, so a missed day raises the later ones. */
+/** Divides `work` evenly over the days from `today` to `examDate`. */
 export function calculateStudySchedule(
   today: LocalDate,
   examDate: LocalDate | null,

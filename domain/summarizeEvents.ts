@@ -1,7 +1,7 @@
 import { countUnanswered } from './mockGrading';
 import type { ProgressEvent } from './types/events';
 
-export type EventSummary = { answerCount: number; lessonCount: number; mockCount: number };
+type EventSummary = { answerCount: number; lessonCount: number; mockCount: number };
 
 /** Counts what a log holds, without the cost of replaying it. */
 export function summarizeEvents(events: readonly ProgressEvent[]): EventSummary {

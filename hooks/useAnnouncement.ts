@@ -13,7 +13,7 @@ function enqueueMessage(message: string): void {
   pendingMessages.push(message);
 }
 
-/** Has the screen reader speak `message` whenever it changes to a non-null value. */
+/** Announces `message` to the screen reader whenever it changes to a non-null value. */
 export function useAnnouncement(message: string | null): void {
   useEffect(() => {
     if (message !== null) enqueueMessage(message);

@@ -5,7 +5,7 @@ import { useServices } from './useServices';
 import { useAppDispatch } from '../store/hooks';
 import { verifyEntitlement } from '../store/thunks/billing';
 
-/** Checks ownership after the first screen, on each return to the app and on each store signal. */
+/** Verifies the entitlement on mount, on each foreground transition and on each billing event. */
 export function useEntitlementSync(): void {
   const dispatch = useAppDispatch();
   const { billing } = useServices();

@@ -7,7 +7,7 @@ import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { selectSettings } from '../store/selectors/base';
 import { readReminderPermission } from '../store/thunks/reminder';
 
-/** Keeps the scheduled reminder equal to the settings, the language and the permission. */
+/** Synchronizes the scheduled reminder with `reminderTime`, the language and the permission. */
 export function useReminderSync(): void {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();

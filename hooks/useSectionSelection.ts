@@ -10,7 +10,7 @@ type SectionSelection = {
   onChange: (sectionId: SectionId) => void;
 };
 
-/** The props of SectionTabs. It falls back to Core when a new target hides the selected section. */
+/** Returns SectionTabs props. `value` falls back to `core` when the target hides the selection. */
 export function useSectionSelection(): SectionSelection {
   const sectionIds = useAppSelector(selectVisibleSectionIds);
   const [selectedId, setSelectedId] = useState<SectionId>('core');

@@ -5,14 +5,14 @@ import { NewerSchemaError } from '../database/readStoredData';
 import type { Services } from '../services/Services';
 import { type AppStore, openStore } from '../store/openStore';
 
-/** The splash screen stays up for this long before a slow load gets a screen of its own. */
+/** The load time after which the status becomes `slow` and the splash screen is replaced. */
 const SLOW_LOAD_MS = 2000;
 
 type Startup =
   | { status: 'loading' | 'slow' | 'readFailed' | 'newerVersion' }
   | { status: 'ready'; store: AppStore };
 
-/** Opens the store. Returns the state of that work and a function that tries it again. */
+/** Opens the store. Returns the start-up state and a retry function. */
 export function useStartup(services: Services, contentPack: ContentPack): [Startup, () => void] {
   const [startup, setStartup] = useState<Startup>({ status: 'loading' });
   const isLoading = startup.status === 'loading' || startup.status === 'slow';

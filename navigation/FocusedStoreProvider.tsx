@@ -9,7 +9,7 @@ type FocusSource = {
 type Props = { navigation: FocusSource; children: ReactNode };
 
 /**
- * Passes store updates to a screen only while it has focus, and catches it up when focus returns.
+ * Notifies a screen's store subscribers only while it has focus, and once when focus returns.
  * Screens behind a question flow therefore run no selector and no render on each answer.
  */
 function FocusedStoreProvider({ navigation, children }: Props): ReactElement {
@@ -33,7 +33,7 @@ function FocusedStoreProvider({ navigation, children }: Props): ReactElement {
   return <Provider store={focusedStore}>{children}</Provider>;
 }
 
-/** The `screenLayout` of both navigators. */
+/** The `screenLayout` of StackNavigator and TabNavigator. */
 export function renderWithFocusedStore({ navigation, children }: Props): ReactElement {
   return <FocusedStoreProvider navigation={navigation}>{children}</FocusedStoreProvider>;
 }

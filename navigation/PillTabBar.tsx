@@ -25,8 +25,8 @@ const MAX_BAR_WIDTH = 720;
 export function PillTabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
-  const { isTwoPane, isShort } = useLayout();
-  const verticalPadding = isShort ? spacing.xs : 6;
+  const { isTwoPane, isShortWindow } = useLayout();
+  const verticalPadding = isShortWindow ? spacing.xs : 6;
   const frameStyle = {
     backgroundColor: palette.card,
     borderTopColor: palette.border,

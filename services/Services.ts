@@ -19,7 +19,7 @@ export type Clock = {
 
 export type HapticKind = 'selection' | 'success' | 'error';
 
-/** Everything that the app takes from the device. An entry point builds it and passes it to App. */
+/** The app's device dependencies. An entry point creates them and injects them into App. */
 export type Services = {
   storage: KeyValueStorage;
   billing: BillingService;

@@ -5,7 +5,7 @@ import { eventAppended } from './slices/progressSlice';
 import { recordsReplaced } from './slices/recordsReplaced';
 import type { RootState } from './types';
 
-/** Hands each change of a stored record to `database`, in the order of the actions. */
+/** Writes each change of a stored record to `database`, in the order of the actions. */
 export function createPersistenceMiddleware(database: Database): Middleware<object, RootState> {
   return store => next => action => {
     const previousState = store.getState();

@@ -20,10 +20,10 @@ type Props = {
 /** The bar of buttons at the bottom of a screen, or of its right pane. */
 export function ActionBar({ notice, leading, children }: Props): ReactElement {
   const { card, page, border } = usePalette();
-  const { isTwoPane, isShort } = useLayout();
+  const { isTwoPane, isShortWindow } = useLayout();
   const isInPane = useContext(ContentWidthContext) === 'panes' && isTwoPane;
   const bodyPadding = useBodyPadding(isInPane ? 'right' : undefined);
-  const paddingTop = isShort ? spacing.sm : spacing.md;
+  const paddingTop = isShortWindow ? spacing.sm : spacing.md;
   const frameStyle = {
     backgroundColor: isInPane ? page : card,
     borderTopColor: isInPane ? page : border,

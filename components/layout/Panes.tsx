@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useLayout } from '../../hooks/useLayout';
 import { ScrollBody } from './ScrollBody';
+import { useLayout } from '../../hooks/useLayout';
 
 type Props = {
   left: ReactNode;

@@ -7,15 +7,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '../../consts/layout';
 import type { AccentName } from '../../consts/palette';
+import { CONSTRAINED_MAX_FONT_SCALE } from '../../consts/typography';
 import { useGutters } from '../../hooks/useGutters';
 import { useLayout } from '../../hooks/useLayout';
 import { usePalette } from '../../hooks/usePalette';
 import { AppText } from '../AppText';
 import { RoundButton } from '../RoundButton';
 import { Row } from '../Stack';
-
-/** Header text grows less than body text, so that large text leaves room for the content. */
-const TITLE_MAX_FONT_SCALE = 1.4;
 
 type Props = {
   title: string;
@@ -40,9 +38,9 @@ export function ScreenHeader({
   const palette = usePalette();
   const gutters = useGutters();
   const { top } = useSafeAreaInsets();
-  const { isShort } = useLayout();
+  const { isShortWindow } = useLayout();
   const isTabRoot = !onBack && !onClose;
-  const isInline = isShort && Boolean(children);
+  const isInline = isShortWindow && Boolean(children);
   const frameStyle = {
     backgroundColor: palette.card,
     borderBottomColor: palette.accents[accent].fill,
@@ -73,7 +71,7 @@ export function ScreenHeader({
           role="heading"
           variant={isTabRoot ? 'largeTitle' : 'reading'}
           centered={!isTabRoot}
-          maxFontSizeMultiplier={TITLE_MAX_FONT_SCALE}
+          maxFontSizeMultiplier={CONSTRAINED_MAX_FONT_SCALE}
           style={!isTabRoot && !isInline && (actions ? styles.titleBesideActions : styles.title)}
         >
           {title}
@@ -100,7 +98,7 @@ const styles = StyleSheet.create({
   header: { borderBottomWidth: 2 },
   inlineContent: { flex: 1, marginHorizontal: spacing.md, minWidth: '35%' },
   rootSide: { flexGrow: 1 },
-  // Equal sides center the title. They give way before the title has to wrap.
+  // Equal sides center the title. They shrink before the title wraps.
   side: { flexBasis: 88, flexGrow: 1, flexShrink: 1, minWidth: 30 },
   // The widths leave room for the buttons in a window 320 wide.
   title: { flexShrink: 0, maxWidth: '73%' },

@@ -10,7 +10,6 @@ type Props = {
   title: string;
   message?: string;
   confirmTitle: string;
-  cancelTitle?: string;
   isDestructive?: boolean;
   isConfirmDisabled?: boolean;
   isBusy?: boolean;
@@ -19,22 +18,30 @@ type Props = {
   children?: ReactNode;
 };
 
-export function ConfirmDialog(props: Props): ReactElement {
-  const { title, message, confirmTitle, cancelTitle, isBusy, onConfirm, onCancel, children } =
-    props;
+export function ConfirmDialog({
+  title,
+  message,
+  confirmTitle,
+  isDestructive,
+  isConfirmDisabled,
+  isBusy,
+  onConfirm,
+  onCancel,
+  children,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const footer = (
     <ButtonRow>
       <PillButton
         variant="secondary"
-        title={cancelTitle ?? t('common.cancel')}
+        title={t('common.cancel')}
         disabled={isBusy}
         onPress={onCancel}
       />
       <PillButton
-        variant={props.isDestructive ? 'destructive' : 'primary'}
+        variant={isDestructive ? 'destructive' : 'primary'}
         title={confirmTitle}
-        disabled={props.isConfirmDisabled}
+        disabled={isConfirmDisabled}
         loading={isBusy}
         onPress={onConfirm}
       />

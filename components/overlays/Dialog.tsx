@@ -37,17 +37,17 @@ function DialogPanel({ title, isSheet, onClose, footer, children }: Props): Reac
   const { t } = useTranslation();
   const { card } = usePalette();
   const insets = useSafeAreaInsets();
-  const { isShort, isSpacious } = useLayout();
+  const { isShortWindow, isLargeWindow } = useLayout();
   const isKeyboardVisible = useIsKeyboardVisible();
   const scrollViewRef = useRef<ScrollViewInstance>(null);
 
   useEffect(() => {
     if (isKeyboardVisible) scrollToFocusedField(scrollViewRef.current);
-  }, [isKeyboardVisible, isShort]);
+  }, [isKeyboardVisible, isShortWindow]);
 
-  const isDocked = isSheet && !isSpacious;
+  const isDocked = isSheet && !isLargeWindow;
   // Above a landscape keyboard, only the field and the footer fit.
-  const hasHeader = !(isShort && isKeyboardVisible);
+  const hasHeader = !(isShortWindow && isKeyboardVisible);
   const bottomInset = isKeyboardVisible ? 0 : insets.bottom;
   const panelStyle = isDocked
     ? { ...styles.sheet, marginTop: insets.top + spacing.md, paddingBottom: bottomInset }

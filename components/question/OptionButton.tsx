@@ -21,19 +21,18 @@ const STATE_ACCENTS: Partial<Record<OptionState, AccentName>> = {
 };
 
 type Props = {
-  /** The letter in the disc. */
-  marker: string;
+  letter: string;
   text: string;
   /** The language of `text`, for VoiceOver. */
   language: string;
   state: OptionState;
   isChosen: boolean;
-  /** Left out once the answer is revealed. */
+  /** Undefined disables the option. */
   onPress?: () => void;
 };
 
 export function OptionButton({
-  marker,
+  letter,
   text,
   language,
   state,
@@ -42,7 +41,7 @@ export function OptionButton({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
-  const { isShort, isSpacious } = useLayout();
+  const { isShortWindow, isLargeWindow } = useLayout();
   const accentName = STATE_ACCENTS[state];
   const accent = accentName && palette.accents[accentName];
   const isGraded = state === 'correct' || state === 'incorrect';
@@ -61,12 +60,12 @@ export function OptionButton({
       onPress={onPress}
       style={[
         styles.option,
-        isShort && styles.shortOption,
-        isSpacious && styles.spaciousOption,
+        isShortWindow && styles.shortOption,
+        isLargeWindow && styles.largeOption,
         colors,
       ]}
     >
-      <View style={[styles.marker, { backgroundColor: accent?.text ?? palette.muted }]}>
+      <View style={[styles.badge, { backgroundColor: accent?.text ?? palette.muted }]}>
         {isGraded ? (
           <Icon icon={state === 'correct' ? CheckIcon : XIcon} tone="inverse" size={18} />
         ) : (
@@ -75,7 +74,7 @@ export function OptionButton({
             tone={accent ? 'inverse' : 'secondary'}
             allowFontScaling={false}
           >
-            {marker}
+            {letter}
           </AppText>
         )}
       </View>
@@ -87,7 +86,7 @@ export function OptionButton({
 }
 
 const styles = StyleSheet.create({
-  marker: {
+  badge: {
     alignItems: 'center',
     borderRadius: radii.pill,
     height: 30,
@@ -104,5 +103,5 @@ const styles = StyleSheet.create({
     padding: spacing.md,
   },
   shortOption: { paddingVertical: 6 },
-  spaciousOption: { padding: spacing.xl },
+  largeOption: { padding: spacing.xl },
 });

@@ -4,8 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { OptionButton, type OptionState } from './OptionButton';
 import { spacing } from '../../consts/layout';
-
-const OPTION_LETTERS = 'ABCD';
+import { OPTION_LETTERS } from '../../domain/types/content';
 
 type Props = {
   options: readonly string[];
@@ -30,10 +29,10 @@ export function OptionList(props: Props): ReactElement {
   const { t } = useTranslation();
   return (
     <View role="radiogroup" aria-label={t('question.options')} style={styles.list}>
-      {optionOrder.map((optionIndex, position) => (
+      {optionOrder.map((optionIndex, displayIndex) => (
         <OptionButton
-          key={position}
-          marker={OPTION_LETTERS.charAt(position)}
+          key={displayIndex}
+          letter={OPTION_LETTERS.charAt(displayIndex)}
           text={options[optionIndex] ?? ''}
           language={language}
           state={getOptionState(optionIndex, props)}

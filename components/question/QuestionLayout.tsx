@@ -6,7 +6,7 @@ import { useLayout } from '../../hooks/useLayout';
 import { PaneRow } from '../layout/Panes';
 import { ScrollBody } from '../layout/ScrollBody';
 
-/** How much of what precedes the feedback stays in view when it is scrolled to. */
+/** The height of the content that stays visible above the feedback after scrolling to it. */
 const CONTEXT_HEIGHT = 72;
 const FEEDBACK_ANIMATION = FadeInDown.duration(220);
 

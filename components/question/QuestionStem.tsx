@@ -8,14 +8,14 @@ import { StatusPill } from '../StatusPill';
 
 type Props = {
   stem: string;
-  /** The pill above the stem: the question's section and topic, or its number. */
+  /** The text of the pill above the stem, such as the question's topic or number. */
   tag: string;
   accent: AccentName;
   trailing?: ReactNode;
 };
 
 export function QuestionStem({ stem, tag, accent, trailing }: Props): ReactElement {
-  const { isSpacious } = useLayout();
+  const { isLargeWindow } = useLayout();
   return (
     <Stack gap="sm">
       <Row spread>
@@ -25,7 +25,7 @@ export function QuestionStem({ stem, tag, accent, trailing }: Props): ReactEleme
       <AppText
         testID="question-stem"
         role="heading"
-        variant={isSpacious ? 'largeStem' : 'stem'}
+        variant={isLargeWindow ? 'largeStem' : 'stem'}
         accessibilityLanguage="en-US"
       >
         {stem}

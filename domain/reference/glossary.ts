@@ -7,7 +7,7 @@ type Spelling = { words: string[]; term: GlossaryTerm };
 /** Keyed by first word, with the longest spelling first. */
 type SpellingIndex = ReadonlyMap<string | undefined, Spelling[]>;
 
-export type GlossaryIndex = {
+type GlossaryIndex = {
   spellings: SpellingIndex;
   /** How many other definitions use each term. A low count marks a specific term. */
   usageCounts: ReadonlyMap<GlossaryTerm, number>;

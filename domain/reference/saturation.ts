@@ -12,7 +12,7 @@ const RANKINE_OFFSET = 459.67;
 /** Half of the last displayed digit, so that the rounded first and last rows are in range. */
 const RANGE_TOLERANCE = 0.05;
 
-export type SaturationPoint = { temperatureF: number; psia: number };
+type SaturationPoint = { temperatureF: number; psia: number };
 export type CurveKind = 'saturation' | 'bubble' | 'dew';
 export type SaturationCurve = { kind: CurveKind; points: SaturationPoint[] };
 

@@ -29,7 +29,7 @@ export function listTranspositions(token: string): string[] {
   );
 }
 
-/** Returns the first of `passages` that holds the most of `tokens`, if any holds one. */
+/** Returns the first of `passages` with the most `tokens`, or undefined when none has any. */
 export function findBestPassage(
   passages: readonly string[],
   tokens: readonly string[],

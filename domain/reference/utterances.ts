@@ -1,6 +1,6 @@
 import { extractPassages, terminateSentence } from './plainText';
 import { applyTradePronunciation } from './pronunciation';
-import type { Question } from '../types/content';
+import { OPTION_LETTERS, type Question } from '../types/content';
 
 /** Returns the stem and the options in `optionOrder`. Nothing in it depends on the answer. */
 export function buildQuestionUtterance(
@@ -8,7 +8,7 @@ export function buildQuestionUtterance(
   optionOrder: readonly number[],
 ): string {
   const optionLines = optionOrder.map((optionIndex, displayIndex) =>
-    terminateSentence(`Option ${'ABCD'[displayIndex]}: ${options[optionIndex]}`),
+    terminateSentence(`Option ${OPTION_LETTERS[displayIndex]}: ${options[optionIndex]}`),
   );
   return [stem, ...optionLines].map(applyTradePronunciation).join('\n');
 }

@@ -2,6 +2,8 @@ export const SECTION_IDS = ['core', 't1', 't2', 't3'] as const;
 export type SectionId = (typeof SECTION_IDS)[number];
 
 export const OPTION_COUNT = 4;
+/** Indexed by an option's display index. */
+export const OPTION_LETTERS = 'ABCD';
 
 export type Section = { id: SectionId; title: string; order: number };
 

@@ -1,6 +1,6 @@
 import type { SectionId } from './content';
 
-/** Which exam an attempt sits. At most one attempt per exam is in progress. */
+/** Identifies the exam of an attempt. At most one attempt per exam is in progress. */
 export type MockExamId = SectionId | 'universal';
 
 export type SectionScore = { sectionId: SectionId; correct: number; passed: boolean };
@@ -11,7 +11,7 @@ export type MockAttempt = {
   kind: 'section' | 'universal';
   sectionIds: SectionId[];
   questionIds: string[];
-  /** The chosen index into the question's `options`, not its displayed position. */
+  /** The chosen index into the question's `options`, not its display index. */
   answers: (number | null)[];
   /** Each question's `correctIndex` at the draw, so that a content update cannot block grading. */
   answerKeys: number[];
@@ -26,11 +26,11 @@ export type MockAttempt = {
   sectionScores: SectionScore[];
 };
 
-/** What stays in memory of a submitted or abandoned attempt. */
+/** The in-memory fields of a submitted or abandoned attempt. */
 export type MockSummary = Pick<
   MockAttempt,
   'id' | 'kind' | 'sectionIds' | 'status' | 'submittedAt' | 'sectionScores'
 > & {
-  /** The log position of the event that ended the attempt. `mockSubmitted` holds it whole. */
+  /** The log index of the event that ended the attempt. `mockSubmitted` has the full attempt. */
   eventIndex: number;
 };

@@ -27,7 +27,7 @@ export type QuestionStat = {
   lastCorrect: boolean;
   inWeakSpots: boolean;
   bookmarked: boolean;
-  /** The log position of the latest answer, or -1. Unlike a time, it never moves backward. */
+  /** The log index of the latest answer, or -1. Unlike a timestamp, it is monotonic. */
   lastEventIndex: number;
   review: ReviewState | null;
 };

@@ -20,7 +20,7 @@ export const coach = {
   weakestUnits: 'Weakest units',
   outlook: {
     unlikely: 'Unlikely',
-    tossUp: 'Could go either way',
+    uncertain: 'Could go either way',
     likely: 'Likely',
     veryLikely: 'Very likely',
   },

@@ -83,6 +83,6 @@ export const mock = {
     emptyTitle: 'None in this attempt',
     emptyMessage: 'Choose All to see every question.',
     unreadable: "This attempt's answers could not be read",
-    damaged: 'They were damaged on this device. Your score is safe.',
+    corrupt: 'They were damaged on this device. Your score is safe.',
   },
 };

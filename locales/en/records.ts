@@ -28,11 +28,11 @@ export const records = {
     refused: 'Nothing was restored',
     fault: {
       empty: 'The file is empty. Download it again or make a new backup.',
-      foreign:
+      unknownFormat:
         'This file is not a Subcool 608 backup, or it was saved in a text encoding other than UTF-8.',
       truncated: 'This backup is cut off or was edited. Download it again or make a new one.',
       newerVersion: 'This backup comes from a newer version of the app. Update the app first.',
-      damaged: 'Some records in this backup are damaged or were edited. Make a new backup.',
+      corrupt: 'Some records in this backup are damaged or were edited. Make a new backup.',
       tooLarge: 'This file is over {{megabytes}} MB, the limit for a backup.',
     },
   },

@@ -21,7 +21,7 @@ export const coach = {
   weakestUnits: 'Unidades más débiles',
   outlook: {
     unlikely: 'Poco probable',
-    tossUp: 'Dudoso',
+    uncertain: 'Dudoso',
     likely: 'Probable',
     veryLikely: 'Muy probable',
   },

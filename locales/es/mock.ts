@@ -84,6 +84,6 @@ export const mock = {
     emptyTitle: 'Ninguna en este intento',
     emptyMessage: 'Elige Todas para ver cada pregunta.',
     unreadable: 'No se pudieron leer las respuestas de este intento',
-    damaged: 'Se dañaron en este dispositivo. Tu calificación está a salvo.',
+    corrupt: 'Se dañaron en este dispositivo. Tu calificación está a salvo.',
   },
 };

@@ -28,12 +28,12 @@ export const records = {
     refused: 'No se restauró nada',
     fault: {
       empty: 'El archivo está vacío. Descárgalo otra vez o crea un respaldo nuevo.',
-      foreign:
+      unknownFormat:
         'Este archivo no es un respaldo de Subcool 608, o se guardó con una codificación distinta de UTF-8.',
       truncated:
         'Este respaldo está incompleto o fue editado. Descárgalo otra vez o crea uno nuevo.',
       newerVersion: 'Este respaldo viene de una versión más nueva de la app. Actualízala primero.',
-      damaged:
+      corrupt:
         'Algunos registros de este respaldo están dañados o fueron editados. Crea un respaldo nuevo.',
       tooLarge: 'Este archivo pasa de {{megabytes}} MB, el límite de un respaldo.',
     },

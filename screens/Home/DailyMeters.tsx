@@ -17,13 +17,13 @@ export function DailyMeters(): ReactElement {
   const { hasLargeText } = useLayout();
   const { level, xp } = useAppSelector(selectProfile);
   const { dailyGoal } = useAppSelector(selectSettings);
-  const answered = useAppSelector(state => selectTodayLog(state)?.answered ?? 0);
+  const answeredCount = useAppSelector(state => selectTodayLog(state)?.answered ?? 0);
 
   const goalBar = (
     <LabelledBar
-      label={t(answered >= dailyGoal ? 'home.goalMet' : 'home.today')}
-      value={t('common.countOf', { number: answered, total: dailyGoal })}
-      fraction={answered / dailyGoal}
+      label={t(answeredCount >= dailyGoal ? 'home.goalMet' : 'home.today')}
+      value={t('common.countOf', { number: answeredCount, total: dailyGoal })}
+      fraction={answeredCount / dailyGoal}
       accent="green"
     />
   );

@@ -16,12 +16,12 @@ export function ExamDateLink(): ReactElement {
     'daysLeft' in schedule
       ? t('coach.examDate.daysLeft', { count: schedule.daysLeft })
       : t(`coach.examDate.${schedule.status}`);
-  const needsAttention = schedule.status === 'tooClose' || schedule.status === 'datePassed';
+  const hasWarning = schedule.status === 'tooClose' || schedule.status === 'datePassed';
   return (
     <>
       <PillLink
         icon={CalendarDaysIcon}
-        accent={needsAttention ? 'orange' : 'green'}
+        accent={hasWarning ? 'orange' : 'green'}
         text={text}
         onPress={() => setIsSheetOpen(true)}
       />

@@ -24,11 +24,11 @@ import { ReadinessCard } from '../shared/readiness/ReadinessCard';
 export function HomeScreen(): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { isSpacious, hasLargeText } = useLayout();
+  const { isLargeWindow, hasLargeText } = useLayout();
   const { disclaimerSeen } = useAppSelector(selectSettings);
   const isTimeToBook = useAppSelector(selectIsTimeToBook);
   // On a phone the tiles come first, so that they fit the screen without scrolling.
-  const isPlanFirst = isSpacious;
+  const isPlanFirst = isLargeWindow;
 
   const status = (
     <>

@@ -7,6 +7,7 @@ import { Card } from '../../components/Card';
 import { IconDisc } from '../../components/IconDisc';
 import { type AreaName, AREAS } from '../../consts/areas';
 import { radii, spacing } from '../../consts/layout';
+import { CONSTRAINED_MAX_FONT_SCALE } from '../../consts/typography';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useLayout } from '../../hooks/useLayout';
 import { usePalette } from '../../hooks/usePalette';
@@ -29,7 +30,12 @@ function StudyTile({ area, queueLength = 0, onPress }: Tile): ReactElement {
       </AppText>
       {queueLength > 0 && (
         <View style={[styles.badge, { backgroundColor: badgeColor }]}>
-          <AppText variant="smallStrong" tone="inverse" centered maxFontSizeMultiplier={1.4}>
+          <AppText
+            variant="smallStrong"
+            tone="inverse"
+            centered
+            maxFontSizeMultiplier={CONSTRAINED_MAX_FONT_SCALE}
+          >
             {queueLength}
           </AppText>
         </View>

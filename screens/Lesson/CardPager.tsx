@@ -10,13 +10,13 @@ import Animated, {
 import { scheduleOnRN } from 'react-native-worklets';
 
 const DRAG_ACTIVATION_DISTANCE = 12;
-/** A release is treated as if the finger had kept its speed for this long. */
+/** On release, `velocityX` is extrapolated over this duration to select the target page. */
 const FLING_SECONDS = 0.25;
 const SETTLE_TIMING = { duration: 220 };
 
 type Props = { pages: ReactElement[]; index: number; onIndexChange: (index: number) => void };
 
-/** Pages that follow the finger. The position is kept in pages, so a rotation does not move it. */
+/** A pager driven by a pan gesture. `position` is in pages, so it is independent of the width. */
 export function CardPager({ pages, index, onIndexChange }: Props): ReactElement {
   const pageWidth = useSharedValue(1);
   const position = useSharedValue(index);

@@ -35,7 +35,7 @@ export function LessonFinish({
       <ScreenHeader title={lesson.title} accent="teal" onClose={exitAction.onPress} />
       <ScrollBody centered>
         <StateMessage
-          celebrates
+          hasCelebration
           icon={BookOpenCheckIcon}
           accent="teal"
           title={t('learn.finish.title')}

@@ -12,7 +12,7 @@ import type { LightningItem } from '../../domain/lightning';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useServices } from '../../hooks/useServices';
 
-/** How long the result shows. It outlasts a double tap, which must not answer the next item. */
+/** Exceeds DOUBLE_TAP_TIMEOUT_MS, so that a double tap cannot answer the next item. */
 const RESULT_DURATION_MS = 500;
 
 const TRUE_INDEX = 0;
@@ -20,7 +20,7 @@ const FALSE_INDEX = 1;
 
 type Props = {
   item: LightningItem;
-  /** Returns whether the answer counted. */
+  /** Returns whether the answer was recorded. */
   onAnswer: (answerId: string, answer: AnsweredQuestion) => boolean;
   onNext: () => void;
 };
@@ -55,9 +55,8 @@ export function LightningQuestion({ item, onAnswer, onNext }: Props): ReactEleme
   function chooseOption(index: number): void {
     const acceptedIndex = index === TRUE_INDEX ? proposedIndex : null;
     const chosenIndex = proposedIndex === null ? index : acceptedIndex;
-    if (onAnswer(answerId, { question, optionOrder, chosenIndex, verdict: getTapVerdict(index) })) {
-      setTappedIndex(index);
-    }
+    const answer = { question, optionOrder, chosenIndex, verdict: getTapVerdict(index) };
+    if (onAnswer(answerId, answer)) setTappedIndex(index);
   }
 
   const tag = t(proposedIndex === null ? 'lightning.pickOne' : 'lightning.trueOrFalse');

@@ -56,7 +56,7 @@ export function LightningScreen({ navigation }: ScreenProps<'Lightning'>): React
             <>
               <StateMessage
                 {...AREAS.lightning}
-                celebrates={stage.isNewBest}
+                hasCelebration={stage.isNewBest}
                 title={t(stage.isNewBest ? 'lightning.newBest' : 'lightning.timeUp')}
               />
               <StatRow

@@ -57,27 +57,19 @@ export function useLightningRound(
   function answerItem(answerId: string, answer: AnsweredQuestion): boolean {
     // A tap can arrive after the clock reaches 0 and before the timer ends the round.
     if (getRemainingMs(countdown, clock.getMonotonicMs()) === 0) return false;
-    const correct = answer.verdict === 'correct';
+    const { question, verdict } = answer;
+    const correct = verdict === 'correct';
     const isTrueFalse = item?.proposedIndex !== null;
-    if (
-      !dispatch(
-        recordAnswer({
-          answerId,
-          question: answer.question,
-          mode: 'lightning',
-          correct,
-          isTrueFalse,
-        }),
-      )
-    ) {
-      return false;
-    }
+    const isRecorded = dispatch(
+      recordAnswer({ answerId, question, mode: 'lightning', correct, isTrueFalse }),
+    );
+    if (!isRecorded) return false;
     setAnswers([...answers, answer]);
     playHaptic(correct ? 'success' : 'error');
     return true;
   }
 
-  /** Moves to the first unanswered item, drawing the pool again once it is used up. */
+  /** Moves to the first unanswered item, and draws from `pool` again when `items` is exhausted. */
   function showNextItem(): void {
     if (answers.length === items.length) setItems([...items, ...drawLightningItems(pool, random)]);
     setItemIndex(answers.length);

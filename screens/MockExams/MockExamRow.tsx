@@ -66,7 +66,7 @@ export function MockExamRow({ examId, isDialogOpen, onDialogOpenChange }: Props)
     return { leading: canStart ? AREAS.mock : LOCKED_STYLE, subtitle };
   }
 
-  function closeAndOpen(open: (examId: MockExamId) => void): void {
+  function closeDialogAndOpenMock(open: (examId: MockExamId) => void): void {
     onDialogOpenChange(false);
     open(examId);
   }
@@ -77,12 +77,12 @@ export function MockExamRow({ examId, isDialogOpen, onDialogOpenChange }: Props)
         <PillButton
           variant="secondary"
           title={t('mock.startOver')}
-          onPress={() => closeAndOpen(openNewMock)}
+          onPress={() => closeDialogAndOpenMock(openNewMock)}
         />
       )}
       <PillButton
         title={t(attempt ? 'common.resume' : 'mock.start')}
-        onPress={() => closeAndOpen(openMock)}
+        onPress={() => closeDialogAndOpenMock(openMock)}
       />
     </ButtonRow>
   );

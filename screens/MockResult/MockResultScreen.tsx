@@ -32,16 +32,16 @@ export function MockResultScreen({
   const { attemptId, isJustSubmitted = false } = route.params;
   const { t } = useTranslation();
   const summary = useAppSelector(state => selectMockSummary(state, attemptId));
-  const { isTwoPane, isShort, isCramped } = useLayout();
+  const { isTwoPane, isShortWindow, isCompact } = useLayout();
   const mock = useSubmittedMock(attemptId);
   if (!summary) return null;
 
   const entries = mock.status === 'loaded' ? mock.entries : [];
   const missedEntries = entries.filter(entry => entry.isMissed);
   const hasMisses = summary.sectionScores.some(score => score.correct < MOCK_SECTION_SIZE);
-  const isHeadlineInHeader = !isTwoPane && !isCramped;
+  const isHeadlineInHeader = !isTwoPane && !isCompact;
   const headline = (
-    <View style={!isShort && styles.headline}>
+    <View style={!isShortWindow && styles.headline}>
       <ResultHeadline summary={summary} isJustSubmitted={isJustSubmitted} />
     </View>
   );

@@ -16,7 +16,7 @@ function describeUniversalResult(t: TFunction, scores: readonly SectionScore[]):
   return first ? t('mock.result.earnsOneType', { first }) : t('mock.result.earnsNoCard');
 }
 
-/** Says how close a result with one failed section came to a pass. */
+/** Describes the correct answers missing for a pass. Null unless exactly one section failed. */
 function describeShortfall(t: TFunction, scores: readonly SectionScore[]): string | null {
   const [failedScore, ...otherFailures] = scores.filter(score => !score.passed);
   if (!failedScore || otherFailures.length > 0) return null;
@@ -49,7 +49,7 @@ export function ResultHeadline({ summary, isJustSubmitted }: Props): ReactElemen
     <StateMessage
       icon={isPassed || getEarnedTypes(scores).length > 0 ? AwardIcon : AREAS.mock.icon}
       accent={isPassed ? 'green' : 'purple'}
-      celebrates={isPassed && isJustSubmitted}
+      hasCelebration={isPassed && isJustSubmitted}
       title={getTitle()}
       message={sentences.filter(Boolean).join(' ') || undefined}
     />

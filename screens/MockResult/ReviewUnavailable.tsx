@@ -6,7 +6,7 @@ import { Notice } from '../../components/Notice';
 import { PillButton } from '../../components/PillButton';
 import { Spinner } from '../../components/Spinner';
 
-/** Stands in for an attempt's questions while they load, or when they cannot be read. */
+/** The loading or error state of `mock`. Renders nothing once it is loaded. */
 export function ReviewUnavailable({ mock }: { mock: SubmittedMock }): ReactElement | null {
   const { t } = useTranslation();
   switch (mock.status) {
@@ -14,12 +14,12 @@ export function ReviewUnavailable({ mock }: { mock: SubmittedMock }): ReactEleme
       return null;
     case 'loading':
       return <Spinner label={t('common.loading')} />;
-    case 'damaged':
+    case 'corrupt':
       return (
         <Notice
           accent="orange"
           title={t('mock.review.unreadable')}
-          message={t('mock.review.damaged')}
+          message={t('mock.review.corrupt')}
         />
       );
     case 'failed':

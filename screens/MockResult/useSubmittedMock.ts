@@ -18,7 +18,7 @@ export type ReviewEntry = {
 };
 
 export type SubmittedMock =
-  | { status: 'loading' | 'damaged' }
+  | { status: 'loading' | 'corrupt' }
   | { status: 'failed'; retry: () => void }
   | { status: 'loaded'; entries: ReviewEntry[] };
 
@@ -57,7 +57,7 @@ export function useSubmittedMock(attemptId: string): SubmittedMock {
         setMock(
           attempt
             ? { status: 'loaded', entries: createReviewEntries(attempt, catalog) }
-            : { status: 'damaged' },
+            : { status: 'corrupt' },
         ),
       (error: unknown) => {
         logError(`Reading attempt ${attemptId} failed`, error);

@@ -7,6 +7,7 @@ import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
 import { MIN_TOUCH_SIZE, radii, spacing } from '../../consts/layout';
+import { CONSTRAINED_MAX_FONT_SCALE } from '../../consts/typography';
 import { usePalette } from '../../hooks/usePalette';
 
 type Props = {
@@ -30,7 +31,7 @@ export const GridCell = memo(function GridCell({
   const number = questionIndex + 1;
   const label = t(isAnswered ? 'mock.grid.answeredCell' : 'mock.grid.unansweredCell', { number });
   const backgroundColor = isAnswered ? accents.purple.tint : card;
-  const restingBorderColor = isAnswered ? backgroundColor : outline;
+  const defaultBorderColor = isAnswered ? backgroundColor : outline;
 
   return (
     <Touchable
@@ -42,14 +43,14 @@ export const GridCell = memo(function GridCell({
       <View
         style={[
           styles.cell,
-          { backgroundColor, borderColor: isCurrent ? accents.purple.text : restingBorderColor },
+          { backgroundColor, borderColor: isCurrent ? accents.purple.text : defaultBorderColor },
           isCurrent && styles.currentCell,
         ]}
       >
         <AppText
           variant={isAnswered ? 'bodyStrong' : 'body'}
           tone={isAnswered ? 'purple' : 'secondary'}
-          maxFontSizeMultiplier={1.4}
+          maxFontSizeMultiplier={CONSTRAINED_MAX_FONT_SCALE}
         >
           {number}
         </AppText>

@@ -1,14 +1,13 @@
 import FlagIcon from 'lucide-react-native/icons/flag';
-import LayoutGridIcon from 'lucide-react-native/icons/layout-grid';
 import { type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { MockActionBar } from './MockActionBar';
 import { MockQuestion } from './MockQuestion';
 import { QuestionGrid } from './QuestionGrid';
 import { AppText } from '../../components/AppText';
 import { ButtonRow } from '../../components/ButtonRow';
 import { Card } from '../../components/Card';
-import { ActionBar } from '../../components/layout/ActionBar';
 import { PaneRow } from '../../components/layout/Panes';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
@@ -46,8 +45,7 @@ export function MockSession({ attempt, onSubmit }: Props): ReactElement {
   );
 
   const total = attempt.questionIds.length;
-  const number = currentIndex + 1;
-  const position = t('mock.position', { number, total });
+  const position = t('mock.position', { number: currentIndex + 1, total });
   const unansweredCount = countUnanswered(attempt.answers);
   const isFlagged = attempt.flags[currentIndex];
   useAnnouncement(position);
@@ -120,29 +118,11 @@ export function MockSession({ attempt, onSubmit }: Props): ReactElement {
           )
         }
         footer={
-          <ActionBar
-            leading={
-              !isTwoPane && (
-                <RoundButton
-                  icon={LayoutGridIcon}
-                  label={t('mock.grid.title')}
-                  onPress={() => setDialogName('grid')}
-                />
-              )
-            }
-          >
-            <PillButton
-              variant="secondary"
-              title={t('common.previous')}
-              disabled={currentIndex === 0}
-              onPress={() => openQuestion(currentIndex - 1)}
-            />
-            {number < total ? (
-              <PillButton title={t('common.next')} onPress={() => openQuestion(currentIndex + 1)} />
-            ) : (
-              <PillButton title={t('mock.finish')} onPress={() => setDialogName('grid')} />
-            )}
-          </ActionBar>
+          <MockActionBar
+            attempt={attempt}
+            onOpenQuestion={openQuestion}
+            onOpenGrid={() => setDialogName('grid')}
+          />
         }
       />
       {dialogName && <Dialog {...dialogs[dialogName]} onClose={() => setDialogName(null)} />}

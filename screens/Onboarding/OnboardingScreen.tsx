@@ -8,6 +8,7 @@ import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import { PillButton } from '../../components/PillButton';
+import { CONSTRAINED_MAX_FONT_SCALE } from '../../consts/typography';
 import { useLayout } from '../../hooks/useLayout';
 import { useAppDispatch } from '../../store/hooks';
 import { settingsChanged } from '../../store/slices/settingsSlice';
@@ -21,12 +22,12 @@ const BRAND_GAUGE = { value: 90, text: '608', accent: 'green', width: 60 } as co
 export function OnboardingScreen(): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { isShort } = useLayout();
+  const { isShortWindow } = useLayout();
   return (
     <Screen isColumn>
       <ScreenHeader title={t('common.appName')} accent="green" actions={<Gauge {...BRAND_GAUGE} />}>
-        {!isShort && (
-          <AppText tone="secondary" maxFontSizeMultiplier={1.4}>
+        {!isShortWindow && (
+          <AppText tone="secondary" maxFontSizeMultiplier={CONSTRAINED_MAX_FONT_SCALE}>
             {t('settings.onboarding.tagline')}
           </AppText>
         )}

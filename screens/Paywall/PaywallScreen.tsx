@@ -33,11 +33,11 @@ export function PaywallScreen({ route, navigation }: ScreenProps<'Paywall'>): Re
   );
 
   // A subscriber who buys Lifetime stays here, to be told that Monthly needs cancelling.
-  const shownTier = hasUnlocked ? 'free' : activeTier;
+  const displayedTier = hasUnlocked ? 'free' : activeTier;
   return (
     <Screen isColumn>
       <ScreenHeader title={t('common.unlockAll')} accent="green" onClose={navigation.goBack} />
-      {shownTier === 'lifetime' ? (
+      {displayedTier === 'lifetime' ? (
         <>
           <ScrollBody centered>
             <StateMessage
@@ -53,7 +53,7 @@ export function PaywallScreen({ route, navigation }: ScreenProps<'Paywall'>): Re
           </ActionBar>
         </>
       ) : (
-        <PlanChooser activeTier={shownTier} />
+        <PlanChooser activeTier={displayedTier} />
       )}
     </Screen>
   );

@@ -4,19 +4,16 @@ import { View } from 'react-native';
 
 import { Benefits } from './Benefits';
 import { OfferCard } from './OfferCard';
+import { PlanTerms } from './PlanTerms';
 import { useOffers } from './useOffers';
-import { AppText } from '../../components/AppText';
 import { ActionBar } from '../../components/layout/ActionBar';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import { Notice } from '../../components/Notice';
 import { PillButton } from '../../components/PillButton';
-import { PillLink } from '../../components/PillLink';
 import { Spinner } from '../../components/Spinner';
-import { Row, Stack } from '../../components/Stack';
-import { FREE_QUESTION_COUNT } from '../../domain/access';
+import { Stack } from '../../components/Stack';
 import type { Tier } from '../../domain/types/entitlement';
 import type { Plan } from '../../domain/types/storeAnswer';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useLayout } from '../../hooks/useLayout';
 import { StoreRequestNotice } from '../shared/billing/StoreRequestNotice';
 import { useStoreRequest } from '../shared/billing/useStoreRequest';
@@ -24,8 +21,7 @@ import { useStoreRequest } from '../shared/billing/useStoreRequest';
 /** The body and action bar of the Paywall for a learner who can still buy a plan. */
 export function PlanChooser({ activeTier }: { activeTier: Tier }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const { isCramped } = useLayout();
+  const { isCompact } = useLayout();
   const { result, reloadOffers } = useOffers();
   const { request, waitingKind, requestPurchase, requestRestore } = useStoreRequest();
   const [selectedPlan, setSelectedPlan] = useState<Plan>('monthly');
@@ -40,7 +36,7 @@ export function PlanChooser({ activeTier }: { activeTier: Tier }): ReactElement 
     <>
       <ScrollBody>
         {/* The price must be in view with the button that charges it. */}
-        {!isCramped && <Benefits />}
+        {!isCompact && <Benefits />}
         {!result && <Spinner label={t('paywall.loadingPrices')} />}
         {selectedOffer && (
           <View role="radiogroup" aria-label={t('paywall.plan')}>
@@ -64,30 +60,11 @@ export function PlanChooser({ activeTier }: { activeTier: Tier }): ReactElement 
             message={t(`paywall.failure.${failureReason}`)}
           />
         )}
-        {isCramped && <Benefits />}
+        {isCompact && <Benefits />}
         {activeTier === 'monthly' && (
           <Notice accent="blue" message={t('paywall.cancelMonthlyNote')} />
         )}
-        <Stack gap="sm">
-          {monthlyOffer && (
-            <AppText variant="caption" tone="secondary">
-              {t('paywall.renewalTerms', { price: monthlyOffer.price })}
-            </AppText>
-          )}
-          <AppText variant="caption" tone="secondary">
-            {t('paywall.freeNote', { total: FREE_QUESTION_COUNT })}
-          </AppText>
-          <Row wrap>
-            {(['terms', 'privacy'] as const).map(document => (
-              <PillLink
-                key={document}
-                accent="blue"
-                text={t(`legal.${document}.title`)}
-                onPress={() => navigation.navigate('Legal', { document })}
-              />
-            ))}
-          </Row>
-        </Stack>
+        <PlanTerms monthlyOffer={monthlyOffer} />
       </ScrollBody>
       <ActionBar notice={<StoreRequestNotice request={request} />}>
         <PillButton

@@ -4,7 +4,7 @@ import { useServices } from '../../hooks/useServices';
 import type { OffersResult } from '../../services/billing/BillingService';
 
 type Offers = {
-  /** Null while the store is being asked. */
+  /** Null while `getOffers` is pending. */
   result: OffersResult | null;
   reloadOffers: () => void;
 };

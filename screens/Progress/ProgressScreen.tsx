@@ -52,7 +52,7 @@ export function ProgressScreen(): ReactElement {
       {isTwoPane && unitAccuracy}
     </>
   );
-  const habits = (
+  const activity = (
     <>
       <TitledSection title={t('progress.streakAndLevel')}>
         <StatRow
@@ -83,7 +83,7 @@ export function ProgressScreen(): ReactElement {
       <ScreenHeader title={t('common.area.progress')} accent="green">
         <SectionTabs {...sectionSelection} accent="green" />
       </ScreenHeader>
-      <Panes left={results} right={habits} />
+      <Panes left={results} right={activity} />
     </Screen>
   );
 }

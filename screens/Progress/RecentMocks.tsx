@@ -11,7 +11,7 @@ import { useAppSelector } from '../../store/hooks';
 import { selectSubmittedMocks } from '../../store/selectors/mocks';
 import { MockHistoryRow } from '../shared/mockScores/MockHistoryRow';
 
-const SHOWN_MOCK_COUNT = 4;
+const MAX_MOCK_COUNT = 4;
 
 export function RecentMocks({ sectionId }: { sectionId: SectionId }): ReactElement {
   const { t } = useTranslation();
@@ -26,7 +26,7 @@ export function RecentMocks({ sectionId }: { sectionId: SectionId }): ReactEleme
   return (
     <TitledSection title={t('progress.mockHistory')}>
       <RowGroup>
-        {summaries.slice(0, SHOWN_MOCK_COUNT).map(summary => (
+        {summaries.slice(0, MAX_MOCK_COUNT).map(summary => (
           <MockHistoryRow key={summary.id} summary={summary} />
         ))}
         <ListRow {...linkText} onPress={() => navigation.navigate('MockExams')} />

@@ -13,13 +13,13 @@ import { getPassOutlook, type PassEstimate, type PassOutlook } from '../../domai
 
 const OUTLOOK_ACCENTS: Record<PassOutlook, AccentName> = {
   unlikely: 'red',
-  tossUp: 'orange',
+  uncertain: 'orange',
   likely: 'yellow',
   veryLikely: 'green',
 };
 
 /** An estimate is never shown as 0% or 100%, which would read as a certainty. */
-function toPercent(probability: number): number {
+function convertToDisplayPercent(probability: number): number {
   return Math.min(99, Math.max(1, Math.round(probability * 100)));
 }
 
@@ -31,8 +31,8 @@ export function EstimateRange({ label, estimate, missingText }: Props): ReactEle
 
   const outlook = getPassOutlook(estimate);
   const accent = OUTLOOK_ACCENTS[outlook];
-  const low = toPercent(estimate.low);
-  const high = toPercent(estimate.high);
+  const low = convertToDisplayPercent(estimate.low);
+  const high = convertToDisplayPercent(estimate.high);
   return (
     <View accessible style={styles.container}>
       <Row spread wrap>

@@ -19,7 +19,7 @@ export function ReferenceScreen({ route, navigation, state, onChange }: Props): 
   const { t } = useTranslation();
   const { isTwoPane } = useLayout();
   const selectedId = route.params?.pageId;
-  const shownId = selectedId ?? 'chart';
+  const displayedId = selectedId ?? 'chart';
 
   // A single column has no right pane, so the selected page moves to a screen of its own.
   useFocusEffect(
@@ -31,7 +31,7 @@ export function ReferenceScreen({ route, navigation, state, onChange }: Props): 
   );
 
   function handleChange(changes: Partial<PageState>): void {
-    if (!selectedId) navigation.setParams({ pageId: shownId });
+    if (!selectedId) navigation.setParams({ pageId: displayedId });
     onChange(changes);
   }
 
@@ -42,7 +42,7 @@ export function ReferenceScreen({ route, navigation, state, onChange }: Props): 
         left={
           <ScrollBody pane={isTwoPane ? 'left' : undefined}>
             <PageList
-              selectedId={isTwoPane ? shownId : undefined}
+              selectedId={isTwoPane ? displayedId : undefined}
               onSelect={pageId =>
                 isTwoPane
                   ? navigation.setParams({ pageId })
@@ -53,7 +53,7 @@ export function ReferenceScreen({ route, navigation, state, onChange }: Props): 
         }
         right={
           isTwoPane && (
-            <PageBody pageId={shownId} pane="right" state={state} onChange={handleChange} />
+            <PageBody pageId={displayedId} pane="right" state={state} onChange={handleChange} />
           )
         }
       />

@@ -8,7 +8,7 @@ import { selectCatalog } from '../../store/selectors/base';
 import { selectIsAtFreeLimit } from '../../store/selectors/queues';
 import { QuestionSequence } from '../shared/question/QuestionSequence';
 
-/** Asks an open search result as a practice question. It counts toward the free pass. */
+/** Presents `questionId` in `practice` mode, so its answer counts toward the free limit. */
 export function SearchQuestionScreen({
   route,
   navigation,

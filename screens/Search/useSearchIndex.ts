@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
 
-import { useAppSelector } from '../../store/hooks';
 import type { SearchIndex } from './searchIndex';
 import { selectSearchIndex } from './selectSearchIndex';
+import { useAppSelector } from '../../store/hooks';
 
 /** Returns null until the first index is built. */
 export function useSearchIndex(): SearchIndex | null {

@@ -36,20 +36,21 @@ function OutcomeNotice({ outcome }: { outcome: Outcome }): ReactElement | null {
       />
     );
   }
-  if ('isRestored' in outcome)
+  if ('isRestored' in outcome) {
     return (
       <Notice isAlert accent="green" icon={CircleCheckIcon} title={t('records.restore.done')} />
     );
+  }
   if ('isTooLarge' in outcome) {
     const message = t('records.export.tooLarge', { megabytes: MAX_BACKUP_MEGABYTES });
     return <Notice isAlert accent="red" message={message} />;
   }
-  if ('damagedCount' in outcome && outcome.damagedCount > 0) {
+  if ('corruptCount' in outcome && outcome.corruptCount > 0) {
     return (
       <Notice
         isAlert
         accent="orange"
-        message={t('records.export.incomplete', { count: outcome.damagedCount })}
+        message={t('records.export.incomplete', { count: outcome.corruptCount })}
       />
     );
   }

@@ -14,7 +14,7 @@ import { TitledSection } from '../../components/TitledSection';
 import { APPEARANCES } from '../../domain/types/settings';
 import type { ScreenProps } from '../../navigation/types';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { selectSettings } from '../../store/selectors/base';
+import { selectAppearance } from '../../store/selectors/base';
 import { settingsChanged } from '../../store/slices/settingsSlice';
 import { LanguagePicker } from '../shared/settings/LanguagePicker';
 import { TargetPicker } from '../shared/settings/TargetPicker';
@@ -22,7 +22,7 @@ import { TargetPicker } from '../shared/settings/TargetPicker';
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { appearance } = useAppSelector(selectSettings);
+  const appearance = useAppSelector(selectAppearance);
   const appearanceChoices = APPEARANCES.map(value => ({
     value,
     label: t(`settings.appearances.${value}`),

@@ -43,7 +43,7 @@ function ThemedNavigation(): ReactElement {
   );
 }
 
-/** Everything that is shown once the store is open. */
+/** The root component below the Redux provider. */
 export function AppShell(): ReactElement {
   const locale = useAppSelector(selectLocale);
   const appearance = useAppSelector(selectAppearance);

@@ -25,7 +25,7 @@ const MILESTONE_STYLES: Record<Milestone['kind'], AreaStyle> = {
   unlocked: { icon: LockOpenIcon, accent: 'green' },
 };
 
-/** Briefly celebrates each milestone over the header. It never takes a touch. */
+/** Shows each queued milestone for DISPLAY_DURATION_MS. It ignores pointer events. */
 export function MilestoneToast(): ReactElement | null {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();

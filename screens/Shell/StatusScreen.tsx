@@ -24,7 +24,7 @@ const STATUS_STYLES = {
 
 type Props = { status: keyof typeof STATUS_STYLES; onRetry: () => void };
 
-/** Takes the whole window when the app cannot show its screens yet. */
+/** Replaces the navigators during a slow start-up, and after a start-up or render error. */
 export function StatusScreen({ status, onRetry }: Props): ReactElement {
   const { t } = useTranslation();
   useEffect(() => {

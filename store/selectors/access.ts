@@ -10,7 +10,7 @@ export function selectIsPaid(state: RootState): boolean {
   return isPaidAt(state.entitlement, state.device.timeMs);
 }
 
-/** The tier in force: `free` once a monthly plan is past its grace period. */
+/** The effective tier: `free` once a monthly plan is past its grace period. */
 export function selectActiveTier(state: RootState): Tier {
   return selectIsPaid(state) ? state.entitlement.tier : 'free';
 }

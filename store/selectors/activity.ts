@@ -20,7 +20,7 @@ export function selectCurrentStreak(state: RootState): number {
   return getCurrentStreak(state.progress.profile, selectToday(state));
 }
 
-export type UnfinishedActivity = { lastActiveAt: string } & (
+type UnfinishedActivity = { lastActiveAt: string } & (
   { kind: 'mock'; attempt: MockAttempt } | { kind: 'lesson'; lesson: Lesson; cardIndex: number }
 );
 

@@ -22,8 +22,8 @@ export const selectReviewQueue = createSelector(
 export function selectPracticePool(state: RootState, filter: PracticeFilter): Question[] {
   const { questionStats, freePassQuestionIds } = state.progress;
   const pool = filterPracticePool(selectOpenQuestions(state), filter, questionStats);
-  const restOfPass = pool.filter(question => !freePassQuestionIds.includes(question.id));
-  return !selectIsPaid(state) && restOfPass.length > 0 ? restOfPass : pool;
+  const remainingQuestions = pool.filter(question => !freePassQuestionIds.includes(question.id));
+  return !selectIsPaid(state) && remainingQuestions.length > 0 ? remainingQuestions : pool;
 }
 
 export function selectIsAtFreeLimit(state: RootState): boolean {

@@ -16,7 +16,7 @@ import {
   selectVisibleUnits,
 } from './base';
 
-export type AssessedSection = SectionAssessment & { sectionId: SectionId };
+type AssessedSection = SectionAssessment & { sectionId: SectionId };
 
 const selectSectionProgress = (state: RootState): Progress['sections'] => state.progress.sections;
 

@@ -14,14 +14,14 @@ import { selectAssessedSections, selectUnitCoverage } from './readiness';
 import { sumValues } from '../../domain/collections';
 import { type LocalDate, toLocalDate } from '../../domain/localDate';
 import { findMockAttempt } from '../../domain/mockExam';
-import { buildStudyPlan, type SectionStanding, type StudyPlanInput } from '../../domain/studyPlan';
+import { buildStudyPlan, type SectionPlanInput, type StudyPlanInput } from '../../domain/studyPlan';
 import { calculateStudySchedule } from '../../domain/studySchedule';
 
 function isOnDate(time: string | null | undefined, date: LocalDate): boolean {
   return typeof time === 'string' && toLocalDate(Date.parse(time)) === date;
 }
 
-const selectSectionStandings = createSelector(
+const selectSectionPlanInputs = createSelector(
   [
     selectAssessedSections,
     selectUnitCoverage,
@@ -32,7 +32,7 @@ const selectSectionStandings = createSelector(
     selectToday,
   ],
   (sections, unitCoverage, catalog, lessonProgress, submittedMocks, activeMocks, today) =>
-    sections.map(({ sectionId, advice }): SectionStanding => {
+    sections.map(({ sectionId, advice }): SectionPlanInput => {
       const units = unitCoverage.filter(({ unit }) => unit.sectionId === sectionId);
       const latestMock = submittedMocks.find(mock => mock.sectionIds.includes(sectionId));
       return {
@@ -56,17 +56,17 @@ const selectLessonsCompletedToday = createSelector(
 
 export const selectStudySchedule = createSelector(
   [
-    selectSectionStandings,
+    selectSectionPlanInputs,
     selectAssessedSections,
     selectLessonsCompletedToday,
     selectSettings,
     selectToday,
   ],
-  (standings, sections, lessonsCompletedToday, { examDate }, today) => {
-    const units = standings.flatMap(standing => standing.units);
+  (sectionInputs, sections, lessonsCompletedToday, { examDate }, today) => {
+    const units = sectionInputs.flatMap(input => input.units);
     const unreadySections = sections.filter(section => section.advice !== 'book');
     return calculateStudySchedule(today, examDate, {
-      lessonCount: sumValues(standings.map(standing => standing.unfinishedLessons.length)),
+      lessonCount: sumValues(sectionInputs.map(input => input.unfinishedLessons.length)),
       lessonsCompletedToday,
       unseenQuestionCount: sumValues(units.map(unit => unit.questionCount - unit.seenCount)),
       mockCount: sumValues(
@@ -78,7 +78,7 @@ export const selectStudySchedule = createSelector(
 
 export const selectStudyPlanInput = createSelector(
   [
-    selectSectionStandings,
+    selectSectionPlanInputs,
     selectStudySchedule,
     selectAccessContext,
     selectReviewQueue,

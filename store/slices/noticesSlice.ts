@@ -7,7 +7,7 @@ export type Milestone = { kind: 'goalMet' | 'unlocked' } | { kind: 'levelReached
 type NoticesState = {
   hasWriteFailed: boolean;
   hasQuarantinedRecords: boolean;
-  /** Waiting to be celebrated, oldest first. */
+  /** The queue of MilestoneToast, oldest first. */
   milestones: Milestone[];
 };
 

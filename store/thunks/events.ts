@@ -18,7 +18,7 @@ export function readEventContext(): AppThunk<StudyDay & { at: string }> {
   };
 }
 
-/** Appends `event` to the log, and announces the goal or level that it reaches. */
+/** Appends `event` to the log, and enqueues a milestone for each goal or level reached. */
 export function appendEvent(event: ProgressEvent): AppThunk {
   return (dispatch, getState) => {
     const previousState = getState();

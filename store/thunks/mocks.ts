@@ -71,7 +71,7 @@ export function submitMock(attemptId: string): AppThunk {
   };
 }
 
-/** Reads a submitted attempt from the log. Resolves to undefined when its event is damaged. */
+/** Reads a submitted attempt from the log. Resolves to undefined when its event is corrupt. */
 export function readSubmittedMock(attemptId: string): AppThunk<Promise<MockAttempt | undefined>> {
   return async (_, getState, { database }) => {
     const summary = selectMockSummary(getState(), attemptId);

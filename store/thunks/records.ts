@@ -14,8 +14,8 @@ import { readEventContext } from './events';
 
 export type PickedBackup = { backup: Backup } | { fault: BackupFault | 'tooLarge' };
 
-/** `damagedCount` is the number of unreadable events that the shared file leaves out. */
-export type ExportResult = { damagedCount: number } | { isTooLarge: true };
+/** `corruptCount` is the number of unreadable events that the shared file leaves out. */
+export type ExportResult = { corruptCount: number } | { isTooLarge: true };
 
 /** Deletes every record but the entitlement. On a rejection nothing has changed. */
 export function resetProgress(): AppThunk<Promise<void>> {
@@ -27,19 +27,19 @@ export function resetProgress(): AppThunk<Promise<void>> {
   };
 }
 
-/** Shares a backup file, unless `pickBackup` would refuse it for its size. */
+/** Shares a backup file, unless it exceeds MAX_BACKUP_BYTES, which `pickBackup` rejects. */
 export function exportBackup(): AppThunk<Promise<ExportResult>> {
   return async (dispatch, getState, { database, services }) => {
     const { at: exportedAt, date } = dispatch(readEventContext());
     const settings = selectSettings(getState());
-    const { events, damagedCount } = await database.readEvents(getState().progress.eventCount);
-    if (events.length === 0 && damagedCount > 0) {
-      throw new Error(`All ${damagedCount} events of the log are unreadable`);
+    const { events, corruptCount } = await database.readEvents(getState().progress.eventCount);
+    if (events.length === 0 && corruptCount > 0) {
+      throw new Error(`All ${corruptCount} events of the log are unreadable`);
     }
     const text = serializeBackup({ exportedAt, settings, events });
     if (new TextEncoder().encode(text).length > MAX_BACKUP_BYTES) return { isTooLarge: true };
     await services.backupFiles.shareFile(`subcool-608-${date}.json`, text);
-    return { damagedCount };
+    return { corruptCount };
   };
 }
 

@@ -16,7 +16,7 @@ export function readReminderPermission(): AppThunk<Promise<void>> {
   };
 }
 
-/** Asks for the permission and, when it is granted, turns the reminder on. */
+/** Requests the permission and, when it is granted, gives a null `reminderTime` its default. */
 export function enableReminder(channelName: string): AppThunk<Promise<void>> {
   return async (dispatch, getState, { services }) => {
     const permission = await services.reminders

@@ -14,7 +14,7 @@ export function changeDailyGoal(dailyGoal: number): AppThunk {
 
 export function completeOnboarding(): AppThunk {
   return (dispatch, getState) => {
-    // Onboarding also follows damaged settings, and then the log may hold an earlier goal.
+    // Onboarding also follows corrupt settings, and then the log may hold an earlier goal.
     dispatch(changeDailyGoal(selectSettings(getState()).dailyGoal));
     dispatch(onboardingCompleted());
   };

@@ -19,17 +19,17 @@ type Props = { state: CalculatorState; onChange: (state: CalculatorState) => voi
 export function Calculator({ state, onChange }: Props): ReactElement {
   const { t } = useTranslation();
   const { outline } = usePalette();
-  const { isShort } = useLayout();
+  const { isShortWindow } = useLayout();
   const text = state.error ? t(`reference.calculator.error.${state.error}`) : state.display;
   useAnnouncement(state.displayKind === 'result' ? text : null);
 
   return (
-    <Stack gap={isShort ? 'xs' : 'md'}>
+    <Stack gap={isShortWindow ? 'xs' : 'md'}>
       <View
         accessible
         style={[
           styles.display,
-          isShort ? styles.oneLine : styles.twoLines,
+          isShortWindow ? styles.oneLine : styles.twoLines,
           { borderColor: outline },
         ]}
       >

@@ -48,7 +48,7 @@ type Props = { onPress: (key: CalculatorKey) => void };
 export function CalculatorKeypad({ onPress }: Props): ReactElement {
   const { t } = useTranslation();
   const { accents, muted, primary } = usePalette();
-  const { isShort } = useLayout();
+  const { isShortWindow } = useLayout();
 
   function renderKey(key: CalculatorKey): ReactElement {
     const { name, accent } = SYMBOL_KEYS[key] ?? {};
@@ -60,7 +60,7 @@ export function CalculatorKeypad({ onPress }: Props): ReactElement {
         onPress={() => onPress(key)}
         style={[
           styles.key,
-          !isShort && styles.tallKey,
+          !isShortWindow && styles.tallKey,
           key === '0' && styles.wideKey,
           { backgroundColor: key === '=' ? primary : tint },
         ]}
@@ -80,8 +80,8 @@ export function CalculatorKeypad({ onPress }: Props): ReactElement {
   }
 
   return (
-    <Stack gap={isShort ? 'xs' : 'sm'}>
-      {(isShort ? SHORT_WINDOW_KEY_ROWS : KEY_ROWS).map((keys, rowIndex) => (
+    <Stack gap={isShortWindow ? 'xs' : 'sm'}>
+      {(isShortWindow ? SHORT_WINDOW_KEY_ROWS : KEY_ROWS).map((keys, rowIndex) => (
         <Row key={rowIndex}>{keys.map(renderKey)}</Row>
       ))}
     </Stack>

@@ -22,8 +22,8 @@ type Props = { input: ChartInput; lookup: Lookup; onChange: (input: ChartInput) 
 
 export function LookupField({ input, lookup, onChange }: Props): ReactElement {
   const { t } = useTranslation();
-  const { isShort, hasLargeText } = useLayout();
-  const isInline = usePaneWidth() >= INLINE_MIN_PANE_WIDTH && isShort && !hasLargeText;
+  const { isShortWindow, hasLargeText } = useLayout();
+  const isInline = usePaneWidth() >= INLINE_MIN_PANE_WIDTH && isShortWindow && !hasLargeText;
 
   function getErrorMessage(): string | undefined {
     if (lookup.status === 'found' || lookup.status === 'incomplete') return undefined;

@@ -14,7 +14,7 @@ import { TermLinks } from '../glossary/TermLinks';
 
 type Props = {
   answer: AnsweredQuestion;
-  /** Off inside the lesson that the link would open. */
+  /** False inside the lesson that the link would open. */
   hasLessonLink?: boolean;
 };
 

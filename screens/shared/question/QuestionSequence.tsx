@@ -12,7 +12,7 @@ type Props = {
   onFinish: (answers: AnsweredQuestion[]) => void;
 };
 
-/** Asks `questions` in order, then reports the answers. */
+/** Presents `questions` in order, then calls `onFinish` with the answers. */
 export function QuestionSequence({ questions, mode, title, onFinish }: Props): ReactElement | null {
   const { t } = useTranslation();
   const [answers, setAnswers] = useState<AnsweredQuestion[]>([]);

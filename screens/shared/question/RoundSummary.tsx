@@ -32,7 +32,7 @@ export function RoundSummary({ area, answers, nextAction }: Props): ReactElement
     <>
       <StateMessage
         {...AREAS[area]}
-        celebrates={isPerfect}
+        hasCelebration={isPerfect}
         title={t('question.summary.title', { correct, total })}
         message={describeMisses(t, answers)}
       />

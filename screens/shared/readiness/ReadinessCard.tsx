@@ -20,12 +20,15 @@ const MAX_PANE_GAUGE_WIDTH = 190;
 export function ReadinessCard(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { isSpacious, hasLargeText } = useLayout();
+  const { isLargeWindow, hasLargeText } = useLayout();
   const sections = useAppSelector(selectAssessedSections);
 
-  const columnCount = isSpacious || hasLargeText ? 2 : sections.length;
+  const columnCount = isLargeWindow || hasLargeText ? 2 : sections.length;
   const columnWidth = (usePaneWidth() - 2 * spacing.sm) / columnCount;
-  const gaugeWidth = Math.min(isSpacious ? MAX_PANE_GAUGE_WIDTH : MAX_GAUGE_WIDTH, columnWidth - 6);
+  const gaugeWidth = Math.min(
+    isLargeWindow ? MAX_PANE_GAUGE_WIDTH : MAX_GAUGE_WIDTH,
+    columnWidth - 6,
+  );
 
   return (
     <Card style={styles.card}>

@@ -18,7 +18,7 @@ export type ActionDescription = {
   onPress: () => void;
 };
 
-/** The one thing to do next, as a card with a green arrow. */
+/** A screen's primary action, as a pressable card. */
 export function ActionCard({ leading, title, subtitle, onPress }: ActionDescription): ReactElement {
   const { primary } = usePalette();
   const { hasLargeText } = useLayout();

@@ -10,7 +10,7 @@ import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useStudyNavigation } from '../../../hooks/useStudyNavigation';
 import { useUnitTitle } from '../../../hooks/useUnitTitle';
 
-/** Returns a function that gives a plan item its wording, its icon and what a tap opens. */
+/** Returns a function that maps a PlanItem to its text, icon and press handler. */
 export function usePlanItemDescription(): (item: PlanItem) => ActionDescription {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
