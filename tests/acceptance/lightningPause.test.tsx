@@ -1,13 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton, queryButton } from '../support/actions';
+import { pressButton, queryButton, startLightningRound } from '../support/actions';
 import { advanceTime, setAppState } from '../support/device';
 import { launchApp } from '../support/launchApp';
 
 beforeEach(async () => {
   await launchApp();
-  await pressButton('Lightning');
-  await pressButton('Start round');
+  await startLightningRound();
   await advanceTime(30_000);
   await setAppState('background');
   await advanceTime(90_000);

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { answerQuestions, pressButton, pressRadio, startMock } from '../support/actions';
+import { answerQuestions, pressRadio, startMock, submitCompleteMock } from '../support/actions';
 import { CORRECT_OPTION, WRONG_OPTION } from '../support/fixturePack';
 import { launchPaidApp } from '../support/launchApp';
 
@@ -16,8 +16,7 @@ it.each([
     await answerQuestions(24 - correctCount, WRONG_OPTION);
     await pressRadio(WRONG_OPTION);
 
-    await pressButton('Finish');
-    await pressButton('Submit');
+    await submitCompleteMock();
 
     expect(screen.getByText(expectedScore)).toBeOnTheScreen();
     expect(screen.getByText(/^(Pass|Fail)$/)).toHaveTextContent(expectedVerdict);

@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton, queryButton, queryHeading } from '../support/actions';
+import { pressButton, queryButton, queryHeading, typeText } from '../support/actions';
 import { rotateToLandscape } from '../support/device';
 import { FIXTURE_CITATION } from '../support/fixturePack';
 import { showKeyboard } from '../support/keyboard';
 import { launchPaidApp } from '../support/launchApp';
-import { openReferencePage, typeText } from '../support/referenceActions';
+import { openReferencePage } from '../support/referenceActions';
 
 beforeEach(() => launchPaidApp());
 
@@ -23,6 +23,7 @@ it('drops its header above a landscape keyboard, and keeps the field and the but
   await pressButton('Reset progress');
   await typeText('Type RESET to confirm', 'RESET');
   await rotateToLandscape();
+  expect(queryHeading('Reset progress')).toBeOnTheScreen();
 
   await showKeyboard(180);
 

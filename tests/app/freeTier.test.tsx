@@ -16,6 +16,7 @@ import {
   setSwitch,
   startPractice,
   startQuiz,
+  submitCompleteMock,
 } from '../support/actions';
 import { buildMonthlyEntitlement, TEST_START_TIME } from '../support/createTestServices';
 import {
@@ -60,7 +61,7 @@ describe('lessons', () => {
 });
 
 describe('the 15 Practice questions', () => {
-  it('continues an interrupted pass and ends it at the Paywall', async () => {
+  it('continues an interrupted pass with its unanswered questions', async () => {
     const expectedStems = FREE_QUESTIONS.slice(12).map(question => question.stem);
     await launchApp({ events: buildAnswers(12) });
     await startPractice();
@@ -68,6 +69,14 @@ describe('the 15 Practice questions', () => {
     const stems = await answerQuestions(3);
 
     expect(stems.sort()).toEqual(expectedStems);
+  });
+
+  it('ends an interrupted pass at the Paywall', async () => {
+    await launchApp({ events: buildAnswers(12) });
+    await startPractice();
+
+    await answerQuestions(3);
+
     expect(queryPaywall()).toBeOnTheScreen();
   });
 
@@ -217,8 +226,7 @@ describe('a lapsed plan', () => {
 
     await pressButton(/^Continue Type II mock/);
     await pressRadio(CORRECT_OPTION);
-    await pressButton('Finish');
-    await pressButton('Submit');
+    await submitCompleteMock();
 
     expect(screen.getByText('25/25 · 100%')).toBeOnTheScreen();
   });

@@ -9,8 +9,8 @@ import {
   queryHeading,
   startPractice,
 } from '../support/actions';
-import { TEST_START_TIME } from '../support/createTestServices';
 import { advanceTime, returnAfterDays } from '../support/device';
+import { buildLessonCompletedEvent } from '../support/domainBuilders';
 import { buildAnswer, buildAnswers } from '../support/fixtureHistory';
 import { launchApp, launchPaidApp, relaunchApp } from '../support/launchApp';
 
@@ -98,10 +98,7 @@ describe('the study plan', () => {
   });
 
   it('leads with an open lesson on the free tier and ends with the unlock', async () => {
-    const at = TEST_START_TIME.toISOString();
-    await launchApp({
-      events: [{ type: 'lessonCompleted', lessonId: 'core-alpha-l1', quizScore: 3, at }],
-    });
+    await launchApp({ events: [buildLessonCompletedEvent({ lessonId: 'core-alpha-l1' })] });
 
     expect(getPlanItems()[0]).toHaveTextContent(/^Lesson core-beta 1/);
     expect(getPlanItems().at(-1)).toHaveTextContent(/^Unlock everything/);

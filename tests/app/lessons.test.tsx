@@ -6,6 +6,7 @@ import {
   closeToHome,
   getShownOptions,
   getShownStem,
+  getShownXp,
   openLesson,
   pressButton,
   pressRadio,
@@ -21,10 +22,10 @@ import { buildMockInProgress } from '../support/fixtureHistory';
 import { CORRECT_OPTION, WRONG_OPTION } from '../support/fixturePack';
 import { launchApp, launchPaidApp, relaunchApp } from '../support/launchApp';
 
-const FIRST_LESSON = 'Lesson core-alpha 1';
+const FIRST_LESSON_TITLE = 'Lesson core-alpha 1';
 
 async function finishFirstLesson(option: string) {
-  await openLesson(FIRST_LESSON);
+  await openLesson(FIRST_LESSON_TITLE);
   await startQuiz();
   await answerQuestions(3, option);
   await pressButton('Back to Learn');
@@ -46,7 +47,7 @@ describe('a lesson', () => {
     await finishFirstLesson(WRONG_OPTION);
 
     await pressTab('Home');
-    expect(screen.getByText('30 / 100 XP')).toBeOnTheScreen();
+    expect(getShownXp()).toBe(30);
   });
 
   it('keeps the best quiz score after a worse retake', async () => {
@@ -60,7 +61,7 @@ describe('a lesson', () => {
 
   it('keeps its card through rotation', async () => {
     await launchApp();
-    await openLesson(FIRST_LESSON);
+    await openLesson(FIRST_LESSON_TITLE);
     await pressButton('Next');
 
     await rotateToLandscape();
@@ -70,7 +71,7 @@ describe('a lesson', () => {
 
   it('keeps its quiz question and option order through rotation', async () => {
     await launchApp();
-    await openLesson(FIRST_LESSON);
+    await openLesson(FIRST_LESSON_TITLE);
     await startQuiz();
     await answerQuestions(1);
     const expectedOptions = getShownOptions();
@@ -87,7 +88,7 @@ describe('a lesson', () => {
     const expectedStem = getShownStem();
     await pressRadio(WRONG_OPTION);
 
-    await pressButton(`Lesson: ${FIRST_LESSON}`);
+    await pressButton(`Lesson: ${FIRST_LESSON_TITLE}`);
     await startQuiz();
     await answerQuestions(3);
     await pressButton('Done');
@@ -100,7 +101,7 @@ describe('a lesson', () => {
 describe('the Continue card', () => {
   it('resumes a lesson at its last card after a relaunch', async () => {
     const services = await launchApp();
-    await openLesson(FIRST_LESSON);
+    await openLesson(FIRST_LESSON_TITLE);
     await pressButton('Next');
 
     await relaunchApp(services);
@@ -112,7 +113,7 @@ describe('the Continue card', () => {
   it('offers the lesson when it was used after the mock', async () => {
     await launchApp({ events: buildMockInProgress('core', 3) });
 
-    await openLesson(FIRST_LESSON);
+    await openLesson(FIRST_LESSON_TITLE);
 
     await closeToHome();
     expect(queryButton(/^Continue/)).toHaveTextContent(/^Continue lesson/);

@@ -4,10 +4,12 @@ import { millisecondsInHour } from 'date-fns/constants';
 import {
   getShownOptions,
   getShownStem,
+  getShownXp,
   getStatValue,
   pressButton,
   pressRadio,
   queryHeading,
+  startLightningRound,
 } from '../support/actions';
 import { advanceTime, rotateToLandscape, setAppState } from '../support/device';
 import { FREE_QUESTIONS } from '../support/fixtureHistory';
@@ -16,11 +18,6 @@ import { launchApp, launchPaidApp, relaunchApp } from '../support/launchApp';
 
 const ROUND_DURATION_MS = 60_000;
 const RESULT_DURATION_MS = 500;
-
-async function startRound() {
-  await pressButton('Lightning');
-  await pressButton('Start round');
-}
 
 /** Chooses `option` on `itemCount` items. Returns the stems that were shown. */
 async function answerItems(itemCount: number, option = CORRECT_OPTION) {
@@ -36,7 +33,7 @@ async function answerItems(itemCount: number, option = CORRECT_OPTION) {
 describe('scoring', () => {
   it('scores 1 for a correct answer and 0 for a wrong one', async () => {
     await launchApp();
-    await startRound();
+    await startLightningRound();
 
     await answerItems(2, CORRECT_OPTION);
     await answerItems(1, WRONG_OPTION);
@@ -48,7 +45,7 @@ describe('scoring', () => {
 
   it('lists a missed question with its explanation at the end', async () => {
     await launchApp();
-    await startRound();
+    await startLightningRound();
     await answerItems(1, CORRECT_OPTION);
     const [missedStem] = await answerItems(1, WRONG_OPTION);
 
@@ -60,7 +57,7 @@ describe('scoring', () => {
 
   it('scores a double tap once and leaves the next item unanswered', async () => {
     await launchApp();
-    await startRound();
+    await startLightningRound();
 
     await pressRadio(CORRECT_OPTION);
     await advanceTime(300);
@@ -74,7 +71,7 @@ describe('scoring', () => {
   it('does not score an answer that is tapped after the clock reaches 0', async () => {
     const getMonotonicMs = jest.fn(() => 0);
     await launchApp({ services: { clock: { getTimeMs: () => Date.now(), getMonotonicMs } } });
-    await startRound();
+    await startLightningRound();
 
     getMonotonicMs.mockReturnValue(ROUND_DURATION_MS);
     await pressRadio(CORRECT_OPTION);
@@ -82,12 +79,12 @@ describe('scoring', () => {
     await advanceTime(ROUND_DURATION_MS);
     expect(getStatValue('Score')).toBe('0');
     await pressButton('Done');
-    expect(screen.getByText('0 / 100 XP')).toBeOnTheScreen();
+    expect(getShownXp()).toBe(0);
   });
 
   it('reports a new best score', async () => {
     await launchApp();
-    await startRound();
+    await startLightningRound();
 
     await answerItems(1);
     await advanceTime(ROUND_DURATION_MS);
@@ -98,7 +95,7 @@ describe('scoring', () => {
 
   it('keeps the best score after a worse round and a relaunch', async () => {
     const services = await launchApp();
-    await startRound();
+    await startLightningRound();
     await answerItems(2);
     await advanceTime(ROUND_DURATION_MS);
 
@@ -137,7 +134,7 @@ describe('a true-or-false item', () => {
     'scores $expectedScore for $choice on $proposal',
     async ({ proposal, choice, expectedScore }) => {
       await launchApp({ contentPack: { ...fixturePack, questions } });
-      await startRound();
+      await startLightningRound();
       await skipToProposal(proposal);
 
       await pressRadio(choice);
@@ -151,7 +148,7 @@ describe('the pool', () => {
   it('is the 15 free questions on the free tier, each used once before any repeats', async () => {
     const expectedStems = FREE_QUESTIONS.map(question => question.stem).sort();
     await launchApp();
-    await startRound();
+    await startLightningRound();
 
     const firstPassStems = await answerItems(15);
     const secondPassStems = await answerItems(15);
@@ -172,7 +169,7 @@ describe('the pool', () => {
 describe('the clock', () => {
   beforeEach(async () => {
     await launchApp();
-    await startRound();
+    await startLightningRound();
     await advanceTime(20_000);
   });
 

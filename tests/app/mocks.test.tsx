@@ -1,16 +1,11 @@
 import { screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
 
 import type { ProgressEvent } from '../../domain/types/events';
 import {
-  answerQuestions,
   changeSetting,
   doubleTapControl,
-  getShownOptions,
-  getShownStem,
+  getShownXp,
   pressButton,
-  pressRadio,
-  pressTab,
   queryButton,
   queryHeading,
   startMock,
@@ -18,13 +13,8 @@ import {
 } from '../support/actions';
 import { rotateToLandscape } from '../support/device';
 import { buildMockInProgress, buildSubmittedMock } from '../support/fixtureHistory';
-import { CORRECT_OPTION, fixturePack, WRONG_OPTION } from '../support/fixturePack';
-import { launchApp, launchPaidApp, relaunchApp } from '../support/launchApp';
-
-async function closeMockToHome() {
-  await pressButton('Close');
-  await pressButton('Back');
-}
+import { fixturePack } from '../support/fixturePack';
+import { launchApp, launchPaidApp } from '../support/launchApp';
 
 async function openResult(events: ProgressEvent[]) {
   await launchPaidApp({ events });
@@ -72,9 +62,11 @@ describe('starting over', () => {
     await pressButton(/^Core mock/);
   });
 
-  it('asks first, and Resume keeps the attempt', async () => {
+  it('asks first', () => {
     expect(screen.getByText(/Starting over discards its answers/)).toBeOnTheScreen();
+  });
 
+  it('keeps the attempt on Resume', async () => {
     await pressButton('Resume');
 
     expect(screen.getByText('Question 4 of 25')).toBeOnTheScreen();
@@ -100,116 +92,7 @@ describe('starting over', () => {
     await pressButton('Close');
     expect(queryHeading('No attempts yet')).toBeOnTheScreen();
     await pressButton('Back');
-    expect(screen.getByText('0 / 100 XP')).toBeOnTheScreen();
-  });
-});
-
-describe('a mock session', () => {
-  let services: Awaited<ReturnType<typeof launchApp>>;
-
-  beforeEach(async () => {
-    services = await launchPaidApp({ services: { playHaptic: jest.fn() } });
-    await startMock('Core');
-  });
-
-  it.each([CORRECT_OPTION, WRONG_OPTION])('gives no feedback on "%s"', async option => {
-    const announce = jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
-
-    await pressRadio(option);
-
-    expect(screen.getByRole('radio', { checked: true })).toHaveAccessibleName(option);
-    expect(screen.queryByText(/^(Correct|Not quite|Explanation of)/)).toBeNull();
-    expect(announce).not.toHaveBeenCalled();
-    expect(jest.mocked(services.playHaptic).mock.calls).toEqual([['selection']]);
-  });
-
-  it('changes no XP, weak spot or readiness before Submit', async () => {
-    await answerQuestions(1, CORRECT_OPTION);
-    await answerQuestions(1, WRONG_OPTION);
-
-    await closeMockToHome();
-
-    expect(screen.getByText('0 / 100 XP')).toBeOnTheScreen();
-    expect(queryButton(/^Weak Spots/)).toHaveAccessibleName('Weak Spots');
-    expect(queryButton(/^Readiness in Core: .*, 0 of 100/)).toBeOnTheScreen();
-  });
-
-  it('counts only the first selection on a question toward the daily goal', async () => {
-    await pressRadio(WRONG_OPTION);
-    await pressRadio(CORRECT_OPTION);
-
-    await closeMockToHome();
-
-    expect(screen.getByText('1 of 20')).toBeOnTheScreen();
-  });
-
-  it('adds nothing to the daily goal at Submit', async () => {
-    await answerQuestions(2);
-
-    await submitIncompleteMock();
-
-    await relaunchApp(services);
-    expect(screen.getByText('2 of 20')).toBeOnTheScreen();
-  });
-
-  it('keeps the question, its option order and its answer through rotation', async () => {
-    await answerQuestions(1);
-    await pressRadio(WRONG_OPTION);
-    const expectedOptions = getShownOptions();
-
-    await rotateToLandscape();
-
-    expect(screen.getByText('Question 2 of 25')).toBeOnTheScreen();
-    expect(getShownOptions()).toEqual(expectedOptions);
-    expect(screen.getByRole('radio', { name: WRONG_OPTION })).toBeChecked();
-  });
-
-  it('keeps the option order through a resume and in the review', async () => {
-    const expectedOptions = getShownOptions();
-
-    await relaunchApp(services);
-    await pressButton(/^Continue Core mock/);
-    expect(getShownOptions()).toEqual(expectedOptions);
-    await submitIncompleteMock();
-    await pressButton('Review answers');
-    expect(getShownOptions()).toEqual(expectedOptions);
-  });
-
-  it('marks a flagged question in the grid and lists it in the review', async () => {
-    await pressButton('Next');
-    const expectedStem = getShownStem();
-
-    await pressButton('Flag question');
-
-    await pressButton('All questions');
-    await pressButton('Question 2, not answered, flagged');
-    await submitIncompleteMock();
-    await pressButton('Review answers');
-    await pressTab('Flagged 1');
-    expect(getShownStem()).toBe(expectedStem);
-  });
-
-  it('asks before submitting with unanswered questions, and returns to the first', async () => {
-    await answerQuestions(1);
-    await pressButton('Next');
-    await answerQuestions(1);
-
-    await pressButton('All questions');
-    await pressButton('Submit');
-    expect(queryHeading('23 questions are unanswered')).toBeOnTheScreen();
-    await pressButton('Keep going');
-
-    expect(screen.getByText('Question 2 of 25')).toBeOnTheScreen();
-  });
-
-  it('submits once for a double tap', async () => {
-    await pressButton('All questions');
-    await pressButton('Submit');
-
-    await doubleTapControl('button', 'Submit anyway');
-
-    await pressButton('Back');
-    expect(screen.getAllByText('Fail')).toHaveLength(1);
+    expect(getShownXp()).toBe(0);
   });
 });
 

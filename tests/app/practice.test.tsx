@@ -7,6 +7,7 @@ import {
   doubleTapControl,
   getShownOptions,
   getShownStem,
+  getShownXp,
   getStatValue,
   pressButton,
   pressControl,
@@ -35,7 +36,7 @@ describe('a question', () => {
     await doubleTapControl('radio', CORRECT_OPTION);
 
     await closeToHome();
-    expect(screen.getByText('10 / 100 XP')).toBeOnTheScreen();
+    expect(getShownXp()).toBe(10);
   });
 
   it('advances by one unanswered question for a double tap on Next', async () => {
@@ -97,16 +98,25 @@ describe('a question', () => {
     expect(screen.getByText(/rationale/)).toHaveTextContent('Second rationale.');
   });
 
-  it('opens the summary and the official text of its citation', async () => {
-    const openUrl = jest.fn().mockResolvedValue(undefined);
-    await launchApp({ services: { openUrl } });
+  it('opens the summary of its citation', async () => {
+    await launchApp();
     await startPractice();
     await pressRadio(CORRECT_OPTION);
 
     await pressButton(FIXTURE_CITATION);
-    await pressButton('Read the official text');
 
     expect(screen.getByText('Summary of the fixture rule.')).toBeOnTheScreen();
+  });
+
+  it('links to the official text of its citation', async () => {
+    const openUrl = jest.fn().mockResolvedValue(undefined);
+    await launchApp({ services: { openUrl } });
+    await startPractice();
+    await pressRadio(CORRECT_OPTION);
+    await pressButton(FIXTURE_CITATION);
+
+    await pressButton('Read the official text');
+
     expect(openUrl).toHaveBeenCalledWith(fixturePack.citations[FIXTURE_CITATION].url);
   });
 });

@@ -132,10 +132,15 @@ describe('readiness', () => {
     expect(screen.getByText(/^An estimate, not a guarantee/)).toBeOnTheScreen();
   });
 
-  it('shows how much of the section was seen and its weakest unit', async () => {
-    await openCoreReadiness(buildAnswers(4, { correct: false }));
+  it('shows how much of the section was seen', async () => {
+    await openCoreReadiness(buildAnswers(4));
 
     expect(screen.getByText('4 of 30')).toBeOnTheScreen();
+  });
+
+  it('shows the weakest unit', async () => {
+    await openCoreReadiness(buildAnswers(4, { correct: false }));
+
     expect(queryButton(/^Unit /)).toHaveTextContent(/^Unit core-alpha/);
   });
 
@@ -152,8 +157,15 @@ describe('the booking card', () => {
   const settings = { target: 't1' } as const;
   const typeOneMocks = [3, 0].flatMap(daysAgo => buildSubmittedMock('t1', [25], daysAgo));
   const events = [...buildCoreMocks(25, 25), ...typeOneMocks];
+  const queryBookingCard = () => queryHeading('Time to book your exam');
 
-  it('links to the EPA list once every section of the target is ready', async () => {
+  it('appears once every section of the target is ready', async () => {
+    await launchPaidApp({ settings, events });
+
+    expect(queryBookingCard()).toBeOnTheScreen();
+  });
+
+  it('links to the EPA list', async () => {
     const openUrl = jest.fn().mockResolvedValue(undefined);
     await launchPaidApp({ settings, events, services: { openUrl } });
 
@@ -176,13 +188,13 @@ describe('the booking card', () => {
   it('is hidden while one section of the target is not ready', async () => {
     await launchPaidApp({ settings, events: typeOneMocks });
 
-    expect(queryHeading('Time to book your exam')).toBeNull();
+    expect(queryBookingCard()).toBeNull();
   });
 
   it('is hidden when every gauge reads Ready but a latest mock was failed', async () => {
     await launchPaidApp({ settings, events: [...buildCoreMocks(25, 25, 17), ...typeOneMocks] });
 
     expect(screen.getAllByRole('button', { name: /: Ready, / })).toHaveLength(2);
-    expect(queryHeading('Time to book your exam')).toBeNull();
+    expect(queryBookingCard()).toBeNull();
   });
 });

@@ -15,38 +15,44 @@ import {
   queryButton,
   queryHeading,
 } from '../support/actions';
+import {
+  getShownPlan,
+  openSettingsWithPlan,
+  queryUnlockMilestone,
+  STORE_TIMEOUT_MS,
+} from '../support/billingActions';
 import { buildMonthlyEntitlement, LIFETIME_ENTITLEMENT } from '../support/createTestServices';
-import { advanceTime, returnAfterDays } from '../support/device';
+import { advanceTime } from '../support/device';
 import { launchApp } from '../support/launchApp';
 
-const STORE_TIMEOUT_MS = 15_000;
-const GRACE_PERIOD_MS = 3 * millisecondsInDay;
-const LOCKED_LESSON = 'Lesson core-alpha 2';
+const LOCKED_LESSON_TITLE = 'Lesson core-alpha 2';
 
 async function openPaywallFromLesson(mode: BillingFakeMode, entitlement?: Entitlement) {
   const billing = createBillingFake({ mode, entitlement });
   await launchApp({ services: { billing } });
-  await openLesson(LOCKED_LESSON);
+  await openLesson(LOCKED_LESSON_TITLE);
   return billing;
 }
 
-async function openSettingsWithPlan(mode: BillingFakeMode, entitlement: Entitlement) {
-  const billing = createBillingFake({ mode, entitlement });
-  await launchApp({ entitlement, services: { billing } });
-  await pressButton('Settings');
-  return billing;
-}
-
-const getShownPlan = () => screen.getByText(/^(Free|Monthly|Lifetime)$/).props.children;
 const queryLockedLesson = () => queryButton(/^Lesson core-alpha 2.*Locked/);
 
 describe('the offers', () => {
-  it('shows the store prices, the renewal terms and the counts of the pack', async () => {
+  it('shows the store prices', async () => {
     await openPaywallFromLesson('succeed');
 
     expect(screen.getByRole('radio', { name: /^Monthly.*\$7\.99 \/ month/ })).toBeOnTheScreen();
     expect(screen.getByRole('radio', { name: /^Lifetime.*\$24\.99/ })).toBeOnTheScreen();
+  });
+
+  it('shows the renewal terms', async () => {
+    await openPaywallFromLesson('succeed');
+
     expect(screen.getByText(/renews automatically/)).toBeOnTheScreen();
+  });
+
+  it('shows the question and lesson counts of the pack', async () => {
+    await openPaywallFromLesson('succeed');
+
     expect(screen.getByText(/^All 120 questions/)).toBeOnTheScreen();
     expect(screen.getByText(/^All 16 .*lessons/)).toBeOnTheScreen();
   });
@@ -96,7 +102,15 @@ describe('a purchase', () => {
 
     await pressButton('Subscribe');
 
-    expect(queryHeading(LOCKED_LESSON)).toBeOnTheScreen();
+    expect(queryHeading(LOCKED_LESSON_TITLE)).toBeOnTheScreen();
+  });
+
+  it('celebrates the unlock', async () => {
+    await openPaywallFromLesson('succeed');
+
+    await pressButton('Subscribe');
+
+    expect(queryUnlockMilestone()).toBeOnTheScreen();
   });
 
   it('returns to the screen that led to the Paywall, now unlocked', async () => {
@@ -115,15 +129,18 @@ describe('a purchase', () => {
     ['cancel', /^Purchase cancelled/],
     ['fail', /^The purchase did not go through/],
     ['pendingThenApproved', /^Payment pending/],
-  ] as const)('shows a message and unlocks nothing in store mode %s', async (mode, message) => {
-    await openPaywallFromLesson(mode);
+  ] as const)(
+    'shows a message and unlocks nothing in store mode %s',
+    async (mode, expectedMessage) => {
+      await openPaywallFromLesson(mode);
 
-    await pressButton('Subscribe');
+      await pressButton('Subscribe');
 
-    expect(screen.getByText(message)).toBeOnTheScreen();
-    await pressButton('Close');
-    expect(queryLockedLesson()).toBeOnTheScreen();
-  });
+      expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+      await pressButton('Close');
+      expect(queryLockedLesson()).toBeOnTheScreen();
+    },
+  );
 
   it('allows a new try while a payment is pending', async () => {
     const billing = await openPaywallFromLesson('pendingThenApproved');
@@ -132,7 +149,7 @@ describe('a purchase', () => {
     billing.setMode('succeed');
     await pressButton('Subscribe');
 
-    expect(queryHeading(LOCKED_LESSON)).toBeOnTheScreen();
+    expect(queryHeading(LOCKED_LESSON_TITLE)).toBeOnTheScreen();
   });
 
   it('unlocks when a pending payment is approved', async () => {
@@ -141,7 +158,7 @@ describe('a purchase', () => {
 
     await advanceTime(PENDING_APPROVAL_DELAY_MS);
 
-    expect(queryHeading(LOCKED_LESSON)).toBeOnTheScreen();
+    expect(queryHeading(LOCKED_LESSON_TITLE)).toBeOnTheScreen();
   });
 
   it('starts once for a double tap, and keeps waiting for the store', async () => {
@@ -206,21 +223,24 @@ describe('a restore', () => {
     billing.setMode('succeed');
     await pressButton('Restore');
 
-    expect(queryHeading(LOCKED_LESSON)).toBeOnTheScreen();
+    expect(queryHeading(LOCKED_LESSON_TITLE)).toBeOnTheScreen();
   });
 
   it.each([
     ['succeed', /^Check that you are signed in/],
     ['unreachable', /^The store could not be reached/],
-  ] as const)('finds no purchases, and says why, in store mode %s', async (mode, reason) => {
-    const billing = await openPaywallFromLesson('succeed');
-    billing.setMode(mode);
+  ] as const)(
+    'finds no purchases, and says why, in store mode %s',
+    async (mode, expectedReason) => {
+      const billing = await openPaywallFromLesson('succeed');
+      billing.setMode(mode);
 
-    await pressButton('Restore');
+      await pressButton('Restore');
 
-    expect(screen.getByText('No purchases found')).toBeOnTheScreen();
-    expect(screen.getByText(reason)).toBeOnTheScreen();
-  });
+      expect(screen.getByText('No purchases found')).toBeOnTheScreen();
+      expect(screen.getByText(expectedReason)).toBeOnTheScreen();
+    },
+  );
 
   it('renews a lapsed plan from Settings', async () => {
     const entitlement = buildMonthlyEntitlement(-5 * millisecondsInDay);
@@ -231,57 +251,5 @@ describe('a restore', () => {
 
     expect(screen.getByText('Purchase restored')).toBeOnTheScreen();
     expect(getShownPlan()).toBe('Monthly');
-  });
-});
-
-describe('the cached entitlement', () => {
-  it.each(['fail', 'timeOut', 'emptyOffline'] as const)(
-    'stays Lifetime in store mode %s',
-    async mode => {
-      await openSettingsWithPlan(mode, LIFETIME_ENTITLEMENT);
-
-      await advanceTime(STORE_TIMEOUT_MS);
-
-      expect(getShownPlan()).toBe('Lifetime');
-    },
-  );
-
-  it('ends when the store revokes it', async () => {
-    const billing = await openSettingsWithPlan('succeed', LIFETIME_ENTITLEMENT);
-
-    await act(async () => billing.setMode('revoked'));
-
-    expect(getShownPlan()).toBe('Free');
-  });
-
-  it('ends an unverified monthly plan 3 days after it expires, without a relaunch', async () => {
-    await openSettingsWithPlan('unreachable', buildMonthlyEntitlement(5000 - GRACE_PERIOD_MS));
-
-    await advanceTime(4999);
-    expect(getShownPlan()).toBe('Monthly');
-    await advanceTime(2);
-    expect(getShownPlan()).toBe('Free');
-  });
-
-  it('keeps a monthly plan that renewed', async () => {
-    await openSettingsWithPlan('succeed', buildMonthlyEntitlement(millisecondsInDay));
-
-    await returnAfterDays(10);
-
-    expect(getShownPlan()).toBe('Monthly');
-  });
-
-  it('does not celebrate a routine renewal as an unlock', async () => {
-    await openSettingsWithPlan('succeed', buildMonthlyEntitlement(millisecondsInDay));
-
-    await returnAfterDays(10);
-
-    expect(screen.queryByText('Everything is unlocked')).toBeNull();
-  });
-
-  it('shows Home without waiting for a slow store', async () => {
-    await launchApp({ services: { billing: createBillingFake({ mode: 'timeOut' }) } });
-
-    expect(queryHeading('Exam readiness')).toBeOnTheScreen();
   });
 });

@@ -4,14 +4,13 @@ import path from 'node:path';
 
 import type { Lesson, Question } from '../../domain/types/content';
 import type { Pack } from '../../scripts/content/pack/readPack';
+import { buildQuestion as buildFixtureQuestion } from '../support/fixturePack';
 
+/** The fixture question with natural-language text, which the content checks analyze. */
 export function buildQuestion(overrides: Partial<Question> = {}): Question {
-  return {
+  return buildFixtureQuestion({
     id: 'unit-a-q01',
-    sectionId: 'core',
     topic: 'unit-a',
-    objectiveId: 'core.refrigeration.cycle',
-    lessonId: 'unit-a-l1',
     stem: 'Which part absorbs heat?',
     options: ['Evaporator', 'Condenser', 'Compressor', 'Receiver'],
     correctIndex: 0,
@@ -19,10 +18,9 @@ export function buildQuestion(overrides: Partial<Question> = {}): Question {
     optionRationales: [null, 'It rejects heat.', 'It raises pressure.', 'It stores liquid.'],
     citation: '40 CFR 82.152',
     supportsTrueFalse: true,
-    freeTier: false,
     contentVersion: '2027.1',
     ...overrides,
-  };
+  });
 }
 
 export function buildLesson(overrides: Partial<Lesson> = {}): Lesson {
@@ -41,7 +39,9 @@ export function buildPack(overrides: Partial<Pack> = {}): Pack {
   return {
     manifest: { contentVersion: '2027.1', rulesCheckedOn: '2027-01-09' },
     sections: [{ id: 'core', title: 'Core', order: 1 }],
-    units: [{ id: 'unit-a', sectionId: 'core', title: 'Unit A', order: 1 }],
+    units: [
+      { id: 'unit-a', sectionId: 'core', title: 'Unit A', spanishTitle: 'Unidad A', order: 1 },
+    ],
     questions: [buildQuestion()],
     lessons: [buildLesson()],
     citations: {},

@@ -1,8 +1,8 @@
 import {
-  answerQuestion,
   buildAnswerEvents,
   buildBackup,
   createLearnerValues,
+  dispatchAnswers,
 } from './support/builders';
 import {
   expectRelaunchToMatch,
@@ -30,7 +30,7 @@ function getSharedEvents(session: Session) {
 it('exports the answers that a full disk has not saved', async () => {
   const session = await launchSession(values);
   session.storage.faults.capacityBytes = 0;
-  for (let index = 0; index < 60; index += 1) session.dispatch(answerQuestion(index));
+  dispatchAnswers(session, 60);
 
   await session.dispatch(exportBackup());
 
@@ -42,7 +42,7 @@ describe('damage under an intact snapshot', () => {
     replaceLine(values, `${KEY_PREFIX}events/0`, 0, '{');
     const session = await launchSession(values);
 
-    expect(await session.dispatch(exportBackup())).toEqual({ damagedCount: 1 });
+    expect(await session.dispatch(exportBackup())).toEqual({ corruptCount: 1 });
     expect(getSharedEvents(session)).toEqual(buildAnswerEvents(250).slice(1));
   });
 
@@ -50,7 +50,7 @@ describe('damage under an intact snapshot', () => {
     const session = await launchSession(values);
     session.storage.faults.unreadableKeys = /events\/0/;
 
-    expect(await session.dispatch(exportBackup())).toEqual({ damagedCount: 100 });
+    expect(await session.dispatch(exportBackup())).toEqual({ corruptCount: 100 });
     expect(getSharedEvents(session)).toEqual(buildAnswerEvents(250).slice(100));
   });
 
@@ -58,7 +58,7 @@ describe('damage under an intact snapshot', () => {
     values.delete(`${KEY_PREFIX}events/2`);
     const session = await launchSession(values);
 
-    expect(await session.dispatch(exportBackup())).toEqual({ damagedCount: 50 });
+    expect(await session.dispatch(exportBackup())).toEqual({ corruptCount: 50 });
   });
 
   it('shares no file when no event can be read', async () => {

@@ -31,7 +31,7 @@ it('reports a file that is cut off at any length as truncated', () => {
 });
 
 it.each(['null', '[]', '{"format":"other-app"}', '%PDF-1.7'])('reports %s as foreign', fileText => {
-  expect(parseBackup(fileText)).toEqual({ fault: 'foreign' });
+  expect(parseBackup(fileText)).toEqual({ fault: 'unknownFormat' });
 });
 
 it('reports a newer version whatever else the file holds', () => {
@@ -51,6 +51,6 @@ it.each([
   ['a submitted attempt without scores', /"sectionScores":\[\{.*?\]/, '"sectionScores":[]'],
 ])('reports a file with %s as damaged', (_, pattern, replacement) => {
   expect(parseBackup(readFixtureBackup(1).replace(pattern, replacement))).toEqual({
-    fault: 'damaged',
+    fault: 'corrupt',
   });
 });

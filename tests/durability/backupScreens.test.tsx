@@ -1,6 +1,5 @@
 import { screen } from '@testing-library/react-native';
 
-import { expectHomeXp, launchAppOn } from './support/app';
 import {
   buildAnswerEvents,
   buildBackup,
@@ -8,11 +7,12 @@ import {
   createLearnerValues,
 } from './support/builders';
 import { readFixtureBackup } from './support/formatFixtures';
+import { launchAppOnValues } from './support/launchAppOnValues';
 import { createStoredValues, KEY_PREFIX, loadRecords, type StoredValues } from './support/session';
 import { serializeBackup } from '../../database/backup';
 import { getSchemaVersion, MIGRATIONS } from '../../database/migrations';
 import type { PickedFile } from '../../services/backupFiles/BackupFileService';
-import { pressButton } from '../support/actions';
+import { getShownXp, pressButton } from '../support/actions';
 import { LIFETIME_ENTITLEMENT } from '../support/createTestServices';
 import { relaunchApp } from '../support/launchApp';
 
@@ -32,7 +32,7 @@ function buildFile(text: string, sizeBytes = text.length): PickedFile {
 
 async function openSettings(shareFile: jest.Mock, file: PickedFile | null) {
   const backupFiles = { shareFile, pickFile: async () => file };
-  const app = await launchAppOn(values, { services: { backupFiles } });
+  const app = await launchAppOnValues(values, { services: { backupFiles } });
   await pressButton('Settings');
   return app;
 }
@@ -129,7 +129,7 @@ describe('restore', () => {
 
     expect(screen.getByText('Backup restored')).toBeOnTheScreen();
     await pressButton('Back');
-    expectHomeXp('1,200');
+    expect(getShownXp()).toBe(1200);
   });
 
   it('stores a file re-saved with a byte-order mark, indentation and CRLF', async () => {
@@ -139,7 +139,7 @@ describe('restore', () => {
     await pressButton('Restore');
     await relaunchApp(services);
 
-    expectHomeXp('1,200');
+    expect(getShownXp()).toBe(1200);
   });
 
   it('keeps the entitlement of the device', async () => {

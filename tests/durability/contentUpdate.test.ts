@@ -1,6 +1,5 @@
-import { buildPackWithout } from './support/builders';
+import { buildPackWithout, storeCoreMock } from './support/builders';
 import { loadRecords, openSession } from './support/session';
-import { storeCoreMock } from './support/storedMock';
 import { bundledPack } from '../../content/bundledPack';
 import { loadCatalog } from '../../content/catalog';
 import { eventSchema } from '../../database/schemas';
@@ -12,17 +11,17 @@ async function launchWithoutFirstQuestion(status: 'in_progress' | 'submitted') {
   const storage = createFaultyStorage(new Map(mock.values));
   return {
     ...mock,
-    session: await openSession(storage, {}, buildPackWithout(mock.firstQuestionId)),
+    session: await openSession(storage, {}, buildPackWithout(mock.attempt.questionIds[0]!)),
   };
 }
 
 it('grades the answer to a removed question in an attempt in progress', async () => {
-  const { session, attemptId } = await launchWithoutFirstQuestion('in_progress');
+  const { session, attempt } = await launchWithoutFirstQuestion('in_progress');
 
-  session.dispatch(submitMock(attemptId));
+  session.dispatch(submitMock(attempt.id));
 
-  const attempt = await session.dispatch(readSubmittedMock(attemptId));
-  expect(attempt?.sectionScores).toEqual([{ sectionId: 'core', correct: 18, passed: true }]);
+  const gradedAttempt = await session.dispatch(readSubmittedMock(attempt.id));
+  expect(gradedAttempt?.sectionScores).toEqual([{ sectionId: 'core', correct: 18, passed: true }]);
 });
 
 it('changes no record when a question of a submitted attempt is removed', async () => {

@@ -1,4 +1,9 @@
-import { answerQuestion, buildBackup, createLearnerValues } from './support/builders';
+import {
+  answerQuestion,
+  buildBackup,
+  createLearnerValues,
+  dispatchAnswers,
+} from './support/builders';
 import {
   expectRelaunchToMatch,
   KEY_PREFIX,
@@ -46,34 +51,34 @@ function summarizeSession(session: Session) {
 }
 
 describe.each([
-  { key: 'activeGeneration', hasSnapshot: true, expected: { hasNotice: true } },
-  { key: 'entitlement', hasSnapshot: true, expected: { hasNotice: true, tier: 'free' } },
+  { key: 'activeGeneration', hasSnapshot: true, expectedChanges: { hasNotice: true } },
+  { key: 'entitlement', hasSnapshot: true, expectedChanges: { hasNotice: true, tier: 'free' } },
   {
     key: `${KEY_PREFIX}settings`,
     hasSnapshot: true,
-    expected: { hasNotice: true, isOnboarded: false },
+    expectedChanges: { hasNotice: true, isOnboarded: false },
   },
-  { key: SNAPSHOT_KEY, hasSnapshot: true, expected: {} },
-  { key: `${KEY_PREFIX}events/0`, hasSnapshot: true, expected: {} },
-  { key: OLD_CHUNK_KEY, hasSnapshot: true, expected: {} },
-  { key: OPEN_CHUNK_KEY, hasSnapshot: true, expected: { hasNotice: true } },
-  { key: OLD_CHUNK_KEY, hasSnapshot: false, expected: { hasNotice: true, xp: 1500 } },
-  { key: OPEN_CHUNK_KEY, hasSnapshot: false, expected: { hasNotice: true, xp: 2000 } },
-])('damaged $key, hasSnapshot $hasSnapshot', ({ key, hasSnapshot, expected }) => {
-  function launchDamaged(corruptText: (text: string) => string) {
+  { key: SNAPSHOT_KEY, hasSnapshot: true, expectedChanges: {} },
+  { key: `${KEY_PREFIX}events/0`, hasSnapshot: true, expectedChanges: {} },
+  { key: OLD_CHUNK_KEY, hasSnapshot: true, expectedChanges: {} },
+  { key: OPEN_CHUNK_KEY, hasSnapshot: true, expectedChanges: { hasNotice: true } },
+  { key: OLD_CHUNK_KEY, hasSnapshot: false, expectedChanges: { hasNotice: true, xp: 1500 } },
+  { key: OPEN_CHUNK_KEY, hasSnapshot: false, expectedChanges: { hasNotice: true, xp: 2000 } },
+])('damaged $key, hasSnapshot $hasSnapshot', ({ key, hasSnapshot, expectedChanges }) => {
+  function launchDamagedSession(corruptText: (text: string) => string) {
     values.set(key, corruptText(values.get(key)!));
     if (!hasSnapshot) values.delete(SNAPSHOT_KEY);
     return launchSession(values);
   }
 
   it.each(CORRUPTIONS)('loads the other records when it is %s', async (_, corruptText) => {
-    const session = await launchDamaged(corruptText);
+    const session = await launchDamagedSession(corruptText);
 
-    expect(summarizeSession(session)).toEqual({ ...INTACT_SUMMARY, ...expected });
+    expect(summarizeSession(session)).toEqual({ ...INTACT_SUMMARY, ...expectedChanges });
   });
 
   it.each(CORRUPTIONS)('saves the next answer when it is %s', async (_, corruptText) => {
-    const session = await launchDamaged(corruptText);
+    const session = await launchDamagedSession(corruptText);
 
     session.dispatch(answerQuestion());
 
@@ -93,9 +98,10 @@ it.each<[string, (text: string) => string]>([
 ])(
   'applies each event after the snapshot once when damage %s before it',
   async (_, corruptText) => {
-    const { dispatch, flushWrites, storage } = await launchSession(values);
-    for (let index = 0; index < 5; index += 1) dispatch(answerQuestion(index));
-    await flushWrites();
+    const firstSession = await launchSession(values);
+    dispatchAnswers(firstSession, 5);
+    await firstSession.flushWrites();
+    const { storage } = firstSession;
     storage.values.set(OPEN_CHUNK_KEY, corruptText(storage.values.get(OPEN_CHUNK_KEY)!));
 
     const session = await launchSession(storage.values);
@@ -215,6 +221,7 @@ describe.each<[string, (values: StoredValues) => void]>([
     await session.dispatch(restoreBackup(buildBackup()));
     await session.flushWrites();
 
+    expect(killPoints.map(({ key }) => key)).toContain('activeGeneration');
     for (const killPoint of killPoints) {
       damageKey(killPoint.values);
       expect([recordsBefore, session.getRecords()]).toContainEqual(

@@ -1,10 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
-import { confirmReset, expectHomeXp, launchAppOn } from './support/app';
-import { buildPackWithout, createLearnerValues } from './support/builders';
+import { buildPackWithout, createLearnerValues, storeCoreMock } from './support/builders';
+import { launchAppOnValues } from './support/launchAppOnValues';
 import { KEY_PREFIX, replaceLine, type StoredValues } from './support/session';
-import { storeCoreMock } from './support/storedMock';
-import { pressButton, pressRadio, startPractice } from '../support/actions';
+import {
+  confirmReset,
+  getShownXp,
+  pressButton,
+  pressRadio,
+  startPractice,
+} from '../support/actions';
 import { advanceTime } from '../support/device';
 import { CORRECT_OPTION } from '../support/fixturePack';
 import { relaunchApp } from '../support/launchApp';
@@ -20,7 +25,7 @@ beforeEach(async () => {
 
 describe('a full disk', () => {
   async function answerOnFullDisk() {
-    const app = await launchAppOn(values, { faults: { capacityBytes: 0 } });
+    const app = await launchAppOnValues(values, { faults: { capacityBytes: 0 } });
     await startPractice();
     await pressRadio(CORRECT_OPTION);
     return app;
@@ -33,19 +38,27 @@ describe('a full disk', () => {
     expect(screen.getByText(/^Explanation of/)).toBeOnTheScreen();
   });
 
-  it('saves the answer and clears the notice on Retry once space is free', async () => {
+  it('saves the answer on Retry once space is free', async () => {
     const { services, faults } = await answerOnFullDisk();
 
     faults.capacityBytes = Infinity;
     await pressButton('Retry');
 
-    expect(screen.queryByText(WRITE_NOTICE)).not.toBeOnTheScreen();
     await relaunchApp(services);
-    expectHomeXp('2,510');
+    expect(getShownXp()).toBe(2510);
+  });
+
+  it('clears the notice on Retry once space is free', async () => {
+    const { faults } = await answerOnFullDisk();
+
+    faults.capacityBytes = Infinity;
+    await pressButton('Retry');
+
+    expect(screen.queryByText(WRITE_NOTICE)).not.toBeOnTheScreen();
   });
 
   it('completes Reset', async () => {
-    await launchAppOn(values, { faults: { capacityBytes: 0 } });
+    await launchAppOnValues(values, { faults: { capacityBytes: 0 } });
 
     await confirmReset();
 
@@ -54,7 +67,7 @@ describe('a full disk', () => {
 
   it('says that Reset changed nothing when every write fails', async () => {
     const expectedValues = new Map(values);
-    await launchAppOn(values, { faults: { unwritableKeys: /./ } });
+    await launchAppOnValues(values, { faults: { unwritableKeys: /./ } });
 
     await confirmReset();
 
@@ -65,7 +78,7 @@ describe('a full disk', () => {
 
 describe('a failing read', () => {
   it('shows the failure again when Retry also fails', async () => {
-    await launchAppOn(values, { faults: { unreadableKeys: /./ } });
+    await launchAppOnValues(values, { faults: { unreadableKeys: /./ } });
 
     await pressButton('Retry');
 
@@ -73,29 +86,29 @@ describe('a failing read', () => {
   });
 
   it('opens all the progress when Retry succeeds', async () => {
-    const { faults } = await launchAppOn(values, { faults: { unreadableKeys: /events/ } });
+    const { faults } = await launchAppOnValues(values, { faults: { unreadableKeys: /events/ } });
 
     faults.unreadableKeys = undefined;
     await pressButton('Retry');
 
-    expectHomeXp('2,500');
+    expect(getShownXp()).toBe(2500);
   });
 });
 
 it('shows a waiting screen after 2 s of slow reads, then Home', async () => {
-  await launchAppOn(values, { faults: { readDelayMs: 5000 } });
+  await launchAppOnValues(values, { faults: { readDelayMs: 5000 } });
 
   await advanceTime(2000);
   expect(screen.getByRole('heading', { name: 'Opening your progress' })).toBeOnTheScreen();
 
   await advanceTime(15_000);
-  expectHomeXp('2,500');
+  expect(getShownXp()).toBe(2500);
 });
 
 it('asks for an app update when the data has a newer schemaVersion', async () => {
   values.set('activeGeneration', '{"schemaVersion":99}');
 
-  await launchAppOn(values);
+  await launchAppOnValues(values);
 
   expect(screen.getByRole('heading', { name: 'Update the app' })).toBeOnTheScreen();
 });
@@ -104,31 +117,31 @@ describe('a damaged record', () => {
   it.each(['activeGeneration', 'entitlement', `${KEY_PREFIX}events/2`])(
     'at %s shows a notice above the intact progress',
     async key => {
-      await launchAppOn(values.set(key, '{'));
+      await launchAppOnValues(values.set(key, '{'));
 
       expect(screen.getByText(DAMAGE_NOTICE)).toBeOnTheScreen();
-      expectHomeXp('2,500');
+      expect(getShownXp()).toBe(2500);
     },
   );
 
   it('in the snapshot shows all the progress and no notice', async () => {
-    await launchAppOn(values.set(`${KEY_PREFIX}snapshot`, '{'));
+    await launchAppOnValues(values.set(`${KEY_PREFIX}snapshot`, '{'));
 
     expect(screen.queryByText(DAMAGE_NOTICE)).not.toBeOnTheScreen();
-    expectHomeXp('2,500');
+    expect(getShownXp()).toBe(2500);
   });
 
   it('in the settings repeats Onboarding under a notice and keeps the progress', async () => {
-    await launchAppOn(values.set(`${KEY_PREFIX}settings`, '{'));
+    await launchAppOnValues(values.set(`${KEY_PREFIX}settings`, '{'));
     expect(screen.getByText(DAMAGE_NOTICE)).toBeOnTheScreen();
 
     await pressButton('Start studying');
 
-    expectHomeXp('2,500');
+    expect(getShownXp()).toBe(2500);
   });
 
   it('has a notice that Dismiss removes', async () => {
-    await launchAppOn(values.set('entitlement', '{'));
+    await launchAppOnValues(values.set('entitlement', '{'));
 
     await pressButton('Dismiss');
 
@@ -145,7 +158,7 @@ describe('a stored mock attempt', () => {
   it('shows its score and a notice when its event is damaged', async () => {
     const mock = await storeCoreMock('submitted');
     replaceLine(mock.values, `${KEY_PREFIX}events/0`, -1, '{');
-    await launchAppOn(mock.values);
+    await launchAppOnValues(mock.values);
 
     await openPastAttempt();
 
@@ -154,7 +167,8 @@ describe('a stored mock attempt', () => {
 
   it('resumes with a notice in place of a question that a content update removed', async () => {
     const mock = await storeCoreMock('in_progress');
-    await launchAppOn(mock.values, { contentPack: buildPackWithout(mock.firstQuestionId) });
+    const openQuestionId = mock.attempt.questionIds[18]!;
+    await launchAppOnValues(mock.values, { contentPack: buildPackWithout(openQuestionId) });
 
     await pressButton(/Continue Core mock/);
 
@@ -163,7 +177,8 @@ describe('a stored mock attempt', () => {
 
   it('is reviewed with a notice in place of a question that a content update removed', async () => {
     const mock = await storeCoreMock('submitted');
-    await launchAppOn(mock.values, { contentPack: buildPackWithout(mock.firstQuestionId) });
+    const firstQuestionId = mock.attempt.questionIds[0]!;
+    await launchAppOnValues(mock.values, { contentPack: buildPackWithout(firstQuestionId) });
 
     await openPastAttempt();
     await pressButton('Review answers');

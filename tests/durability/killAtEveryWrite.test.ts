@@ -68,11 +68,11 @@ describe('a kill at each write of practice, a lesson, a mock, a purchase, a rest
   beforeAll(async () => {
     const session = await launchSession(await createStoredValues());
     const writes = recordKillPoints(session.storage);
-    let before = session.getRecords();
+    let recordsBefore = session.getRecords();
     for (const operation of runFullScript(session)) {
       await operation;
       await session.flushWrites();
-      const after = session.getRecords();
+      const recordsAfter = session.getRecords();
       const operationWrites = writes.splice(0);
       // A replacement commits when it switches generations, anything else at its first write.
       const commitIndex = Math.max(
@@ -82,10 +82,10 @@ describe('a kill at each write of practice, a lesson, a mock, a purchase, a rest
       killPoints.push(
         ...operationWrites.map((write, index) => ({
           ...write,
-          expectedRecords: index < commitIndex ? before : after,
+          expectedRecords: index < commitIndex ? recordsBefore : recordsAfter,
         })),
       );
-      before = after;
+      recordsBefore = recordsAfter;
     }
   });
 
@@ -136,6 +136,7 @@ it('loads a prefix of the operations when they were dispatched faster than writt
   const liveRecords = Array.from(runStudyScript(session), () => session.getRecords());
   await session.flushWrites();
 
+  expect(killPoints).not.toHaveLength(0);
   for (const { values } of killPoints) {
     const records = await loadRecords(values);
     expect(records).toEqual(liveRecords[records.progress.eventCount - 1]);

@@ -90,7 +90,7 @@ async function relaunchStore(run: Run, keepsSnapshot: boolean) {
 
 async function exportRecords(run: Run) {
   const { session } = run;
-  expect(await session.dispatch(exportBackup())).toEqual({ damagedCount: 0 });
+  expect(await session.dispatch(exportBackup())).toEqual({ corruptCount: 0 });
   run.exported = { text: session.sharedTexts.at(-1)!, records: session.getRecords() };
 }
 

@@ -66,10 +66,10 @@ it('replaces a snapshot that is over the 2 MB that Android can read', async () =
 it('waits for slow reads without writing, then loads everything', async () => {
   storage.faults.readDelayMs = 60_000;
 
-  const opening = openSession(storage);
+  const sessionPromise = openSession(storage);
   await jest.runAllTimersAsync();
 
-  expect((await opening).getState().progress.profile.xp).toBe(2500);
+  expect((await sessionPromise).getState().progress.profile.xp).toBe(2500);
   expect(writes).toEqual([]);
 });
 

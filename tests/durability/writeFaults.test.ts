@@ -1,4 +1,9 @@
-import { answerQuestion, buildBackup, createLearnerValues } from './support/builders';
+import {
+  answerQuestion,
+  buildBackup,
+  createLearnerValues,
+  dispatchAnswers,
+} from './support/builders';
 import {
   expectRelaunchToMatch,
   KEY_PREFIX,
@@ -24,12 +29,15 @@ beforeEach(async () => {
 describe('a full disk with 60 unsaved answers', () => {
   beforeEach(async () => {
     session.storage.faults.capacityBytes = 0;
-    for (let index = 0; index < 60; index += 1) session.dispatch(answerQuestion(index));
+    dispatchAnswers(session, 60);
     await session.flushWrites();
   });
 
-  it('reports the failure and keeps the answers in memory', () => {
+  it('reports the failure', () => {
     expect(session.getState().notices.hasWriteFailed).toBe(true);
+  });
+
+  it('keeps the answers in memory', () => {
     expect(session.getState().progress.profile.xp).toBe(3100);
   });
 
@@ -66,7 +74,7 @@ describe('a full disk with 60 unsaved answers', () => {
 
 it('writes no snapshot of events that the log failed to save', async () => {
   session.storage.faults.unwritableKeys = /events/;
-  for (let index = 0; index < 30; index += 1) session.dispatch(answerQuestion(index));
+  dispatchAnswers(session, 30);
   await session.flushWrites();
 
   expect((await loadRecords(session.storage.values)).progress.eventCount).toBe(250);
@@ -74,7 +82,7 @@ it('writes no snapshot of events that the log failed to save', async () => {
 
 it('loses nothing and reports nothing when only the snapshot cannot be written', async () => {
   session.storage.faults.unwritableKeys = /snapshot/;
-  for (let index = 0; index < 30; index += 1) session.dispatch(answerQuestion(index));
+  dispatchAnswers(session, 30);
 
   await expectRelaunchToMatch(session);
   expect(session.getState().notices.hasWriteFailed).toBe(false);
@@ -119,16 +127,16 @@ describe('an action dispatched while the records are replaced', () => {
     async (_, action) => {
       let isFinished = false;
       for (let tickCount = 0; !isFinished; tickCount += 1) {
-        const trial = await launchSession(session.storage.values);
+        const trialSession = await launchSession(session.storage.values);
         let isSettled = false;
-        const replacement = trial.dispatch(action).then(() => (isSettled = true));
+        const replacement = trialSession.dispatch(action).then(() => (isSettled = true));
         for (let tick = 0; tick < tickCount; tick += 1) await Promise.resolve();
         isFinished = isSettled;
 
-        trial.dispatch(answerQuestion());
+        trialSession.dispatch(answerQuestion());
         await replacement;
 
-        await expectRelaunchToMatch(trial);
+        await expectRelaunchToMatch(trialSession);
       }
     },
   );

@@ -1,12 +1,11 @@
 import { recordRenderedTexts } from './support/renderedTexts';
-import { pressButton } from '../support/actions';
+import { startLightningRound } from '../support/actions';
 import { advanceTime } from '../support/device';
 import { launchApp } from '../support/launchApp';
 
 it('re-renders only the timer on each Lightning tick', async () => {
   await launchApp();
-  await pressButton('Lightning');
-  await pressButton('Start round');
+  await startLightningRound();
   // The tab navigator renders once more on a timer that it starts at launch.
   await advanceTime(1000);
 

@@ -12,7 +12,9 @@ function countMountedRows(): number {
 }
 
 beforeEach(async () => {
-  const attempts = Array.from({ length: ATTEMPT_COUNT }, () => buildSubmittedMock('core', [20]));
+  const attempts = Array.from({ length: ATTEMPT_COUNT }, (_, index) =>
+    buildSubmittedMock('core', [20], ATTEMPT_COUNT - index),
+  );
   await launchPaidApp({ events: attempts.flat() });
 });
 

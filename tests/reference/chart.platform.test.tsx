@@ -1,13 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton, pressRadio } from '../support/actions';
+import { pressButton, pressRadio, typeText } from '../support/actions';
 import { launchApp } from '../support/launchApp';
-import {
-  getLookupResult,
-  openReferencePage,
-  selectRefrigerant,
-  typeText,
-} from '../support/referenceActions';
+import { getLookupResult, openReferencePage, selectRefrigerant } from '../support/referenceActions';
 
 beforeEach(async () => {
   await launchApp();

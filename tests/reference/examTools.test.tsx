@@ -3,6 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import {
   getShownStem,
   pressButton,
+  pressButtons,
   pressTab,
   queryButton,
   startMock,
@@ -10,7 +11,7 @@ import {
 } from '../support/actions';
 import { rotateToLandscape } from '../support/device';
 import { launchApp } from '../support/launchApp';
-import { pressButtons, selectRefrigerant } from '../support/referenceActions';
+import { selectRefrigerant } from '../support/referenceActions';
 
 beforeEach(() => launchApp());
 

@@ -14,6 +14,10 @@ export const pressButton = (name: Name) => pressControl('button', name);
 export const pressTab = (name: Name) => pressControl('tab', name);
 export const pressRadio = (name: Name) => pressControl('radio', name);
 
+export async function pressButtons(...names: Name[]) {
+  for (const name of names) await pressButton(name);
+}
+
 /** Delivers both taps before the screen renders again, as a busy JavaScript thread does. */
 export async function doubleTapControl(role: string, name: Name) {
   const control = screen.getByRole(role, { name });
@@ -26,6 +30,11 @@ export async function doubleTapControl(role: string, name: Name) {
 
 export async function setSwitch(name: string, value: boolean) {
   await fireEvent(screen.getByRole('switch', { name }), 'valueChange', value);
+  await advanceTime(0);
+}
+
+export async function typeText(label: string, text: string) {
+  await fireEvent.changeText(screen.getByLabelText(label), text);
   await advanceTime(0);
 }
 
@@ -44,6 +53,12 @@ export function getShownOptions(): string[] {
   return within(optionList!)
     .getAllByText(/ option$/)
     .map(option => option.props.children);
+}
+
+/** Returns the total XP that Home shows. */
+export function getShownXp(): number {
+  const text: string = screen.getByText(/^[\d,]+ \/ [\d,]+ XP$/).props.children;
+  return parseInt(text.replaceAll(',', ''), 10);
 }
 
 export function getShownStem(): string {
@@ -84,10 +99,21 @@ export async function startQuiz() {
   await pressButton('Start quiz');
 }
 
+export async function startLightningRound() {
+  await pressButton('Lightning');
+  await pressButton('Start round');
+}
+
 export async function startMock(examTitle: string) {
   await pressButton('Mock Exams');
   await pressButton(new RegExp(`^${examTitle} mock.*questions`));
   await pressButton('Start mock');
+}
+
+/** Submits from the last question of a mock that has no unanswered question. */
+export async function submitCompleteMock() {
+  await pressButton('Finish');
+  await pressButton('Submit');
 }
 
 /** Submits a mock that has unanswered questions. */
@@ -107,6 +133,6 @@ export async function changeSetting(name: Name) {
 export async function confirmReset(typedText = 'RESET') {
   await pressButton('Settings');
   await pressButton('Reset progress');
-  await fireEvent.changeText(screen.getByLabelText('Type RESET to confirm'), typedText);
+  await typeText('Type RESET to confirm', typedText);
   await pressButton('Reset');
 }

@@ -1,3 +1,4 @@
+import { NOW } from './domainBuilders';
 import { createBillingFake } from '../../dev/billing-fake';
 import { createNodeServices } from '../../dev/createNodeServices';
 import { storeScenario } from '../../dev/storeScenario';
@@ -7,7 +8,7 @@ import { DEFAULT_SETTINGS, type Settings } from '../../domain/types/settings';
 import type { Services } from '../../services/Services';
 
 /** A Wednesday at noon, local time. */
-export const TEST_START_TIME = new Date(2027, 2, 10, 12);
+export const TEST_START_TIME = new Date(NOW);
 
 export const LIFETIME_ENTITLEMENT: Entitlement = { ...FREE_ENTITLEMENT, tier: 'lifetime' };
 

@@ -2,6 +2,8 @@ import { act } from '@testing-library/react-native';
 import { addDays } from 'date-fns/addDays';
 import { AppState, type AppStateStatus, Dimensions } from 'react-native';
 
+import { TEST_START_TIME } from './createTestServices';
+
 const appStateListeners = new Set<(state: AppStateStatus) => void>();
 
 jest.mocked(AppState.addEventListener).mockImplementation((_, listener) => {
@@ -22,6 +24,13 @@ export async function resizeWindow(width: number, height: number, fontScale = 1)
 }
 
 export const rotateToLandscape = () => resizeWindow(844, 390);
+export const rotateToPortrait = () => resizeWindow(390, 844);
+
+/** Sets a portrait phone window, and fake timers at TEST_START_TIME. */
+export async function resetDevice() {
+  jest.useFakeTimers({ now: TEST_START_TIME });
+  await rotateToPortrait();
+}
 
 /** Returns to the app `dayCount` days later. Timers do not run while it is in the background. */
 export async function returnAfterDays(dayCount: number) {

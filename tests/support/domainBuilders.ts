@@ -61,9 +61,14 @@ export function buildStats(overridesById: Record<string, Partial<QuestionStat>>)
   return stats;
 }
 
-export function buildAttempt(examId: MockExamId = 'core', id = `${examId}-attempt`): MockAttempt {
+/** `id` seeds the draw. */
+export function buildAttempt(
+  examId: MockExamId = 'core',
+  id = `${examId}-attempt`,
+  startedAt = NOW,
+): MockAttempt {
   const random = createSeededRandom(id);
-  return createMockAttempt({ id, examId, bank: fixturePack.questions, startedAt: NOW, random });
+  return createMockAttempt({ id, examId, bank: fixturePack.questions, startedAt, random });
 }
 
 /** Answers the first `correctCounts[sectionIndex]` of each section correctly, the rest wrongly. */

@@ -3,12 +3,12 @@ import { subHours } from 'date-fns/subHours';
 import { randomUUID } from 'node:crypto';
 
 import { TEST_START_TIME } from './createTestServices';
+import { buildAnswerEvent, buildAttempt } from './domainBuilders';
 import { fixturePack } from './fixturePack';
-import { createSeededRandom } from '../../dev/seededRandom';
 import { toLocalDate } from '../../domain/localDate';
-import { createMockAttempt, MOCK_SECTION_SIZE } from '../../domain/mockDraw';
+import { MOCK_SECTION_SIZE } from '../../domain/mockExam';
 import { gradeMockAttempt } from '../../domain/mockGrading';
-import type { ProgressEvent } from '../../domain/types/events';
+import type { EventOfType, ProgressEvent } from '../../domain/types/events';
 import type { MockExamId } from '../../domain/types/mock';
 import type { AnswerMode } from '../../domain/types/progress';
 import { DEFAULT_SETTINGS } from '../../domain/types/settings';
@@ -33,7 +33,7 @@ export function buildAnswer(
   const { sectionId, freeTier } = fixturePack.questions.find(({ id }) => id === questionId)!;
   const { at: answeredAt, ...studyDay } = buildEventContext(daysAgo);
   const answer = { id: randomUUID(), questionId, sectionId, mode, correct, answeredAt };
-  return { type: 'answerRecorded', ...answer, ...studyDay, ...(freeTier && { freeTier }) };
+  return buildAnswerEvent({ ...answer, ...studyDay, ...(freeTier && { freeTier }) });
 }
 
 /** Answers the first `answerCount` questions of the unit `core-alpha`. */
@@ -41,16 +41,12 @@ export function buildAnswers(answerCount: number, options?: AnswerOptions): Prog
   return fixturePack.questions.slice(0, answerCount).map(({ id }) => buildAnswer(id, options));
 }
 
-function drawAttempt(examId: MockExamId, startedAt: string) {
-  const random = createSeededRandom(startedAt);
-  const bank = fixturePack.questions;
-  return createMockAttempt({ id: randomUUID(), examId, bank, startedAt, random });
-}
+type MockEvents = [EventOfType<'mockStarted'>, ...ProgressEvent[]];
 
 /** An attempt whose first `answeredCount` answers are correct, open at the next question. */
-export function buildMockInProgress(examId: MockExamId, answeredCount: number): ProgressEvent[] {
+export function buildMockInProgress(examId: MockExamId, answeredCount: number): MockEvents {
   const context = buildEventContext(0);
-  const attempt = drawAttempt(examId, context.at);
+  const attempt = buildAttempt(examId, `${examId}-in-progress`, context.at);
   const attemptId = attempt.id;
   const answerEvents = attempt.answerKeys
     .slice(0, answeredCount)
@@ -73,9 +69,9 @@ export function buildSubmittedMock(
   examId: MockExamId,
   correctCounts: number[],
   daysAgo = 0,
-): ProgressEvent[] {
+): MockEvents {
   const { at, date } = buildEventContext(daysAgo);
-  const attempt = drawAttempt(examId, at);
+  const attempt = buildAttempt(examId, `${examId}-${date}`, at);
   const answers = attempt.answerKeys.map((answerKey, index) => {
     const correctCount = correctCounts[Math.floor(index / MOCK_SECTION_SIZE)]!;
     return index % MOCK_SECTION_SIZE < correctCount ? answerKey : null;

@@ -1,12 +1,7 @@
 import { render, screen } from '@testing-library/react-native';
 
-import {
-  createTestServices,
-  LIFETIME_ENTITLEMENT,
-  TEST_START_TIME,
-  type TestSetup,
-} from './createTestServices';
-import { advanceTime, resizeWindow } from './device';
+import { createTestServices, LIFETIME_ENTITLEMENT, type TestSetup } from './createTestServices';
+import { advanceTime, resetDevice } from './device';
 import { fixturePack } from './fixturePack';
 import { App } from '../../App';
 import type { ContentPack } from '../../content/ContentPack';
@@ -22,8 +17,7 @@ export async function renderApp(services: Services, contentPack: ContentPack = f
 
 /** Starts the real App on fake timers at TEST_START_TIME, and returns its services. */
 export async function launchApp({ contentPack, ...setup }: LaunchSetup = {}) {
-  jest.useFakeTimers({ now: TEST_START_TIME });
-  await resizeWindow(390, 844);
+  await resetDevice();
   const services = await createTestServices(setup);
   await renderApp(services, contentPack);
   return services;

@@ -1,30 +1,25 @@
 import { randomUUID } from 'node:crypto';
 
-import { createStoredValues } from './session';
+import { createStoredValues, type Session } from './session';
 import { type Backup, parseBackup } from '../../../database/backup';
-import type { EventOfType, ProgressEvent } from '../../../domain/types/events';
+import type { ProgressEvent } from '../../../domain/types/events';
 import { DEFAULT_SETTINGS } from '../../../domain/types/settings';
 import { recordAnswer } from '../../../store/thunks/answers';
 import { LIFETIME_ENTITLEMENT, TEST_START_TIME } from '../../support/createTestServices';
+import { buildAnswerEvent } from '../../support/domainBuilders';
+import { buildMockInProgress, buildSubmittedMock } from '../../support/fixtureHistory';
 import { fixturePack } from '../../support/fixturePack';
 
 export function getQuestion(index: number) {
   return fixturePack.questions[index % fixturePack.questions.length]!;
 }
 
-/** Returns `count` correct answers, worth 10 XP each. */
-export function buildAnswerEvents(count: number): EventOfType<'answerRecorded'>[] {
-  return Array.from({ length: count }, (_, index) => ({
-    type: 'answerRecorded',
-    id: `answer-${index}`,
-    questionId: getQuestion(index).id,
-    sectionId: getQuestion(index).sectionId,
-    mode: 'practice',
-    correct: true,
-    answeredAt: TEST_START_TIME.toISOString(),
-    date: '2027-03-10',
-    dailyGoal: 20,
-  }));
+/** Returns `answerCount` correct answers, worth 10 XP each. */
+export function buildAnswerEvents(answerCount: number): ProgressEvent[] {
+  return Array.from({ length: answerCount }, (_, index) => {
+    const { id: questionId, sectionId } = getQuestion(index);
+    return buildAnswerEvent({ id: `answer-${index}`, questionId, sectionId, dailyGoal: 20 });
+  });
 }
 
 /** Returns a log of just over 50 MB. Its strings have the maximum length, to keep the count low. */
@@ -60,6 +55,13 @@ export function createLearnerValues() {
   return createStoredValues({ entitlement: LIFETIME_ENTITLEMENT, events: buildAnswerEvents(250) });
 }
 
+/** Returns a Core attempt whose first 18 answers are correct, and the storage that holds it. */
+export async function storeCoreMock(status: 'in_progress' | 'submitted') {
+  const events =
+    status === 'submitted' ? buildSubmittedMock('core', [18]) : buildMockInProgress('core', 18);
+  return { attempt: events[0].attempt, values: await createStoredValues({ events }) };
+}
+
 export function answerQuestion(
   questionIndex = 0,
   overrides: Partial<Parameters<typeof recordAnswer>[0]> = {},
@@ -71,6 +73,10 @@ export function answerQuestion(
     correct: true,
     ...overrides,
   });
+}
+
+export function dispatchAnswers(session: Session, answerCount: number) {
+  for (let index = 0; index < answerCount; index += 1) session.dispatch(answerQuestion(index));
 }
 
 export function buildPackWithout(questionId: string) {

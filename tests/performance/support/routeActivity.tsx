@@ -1,17 +1,19 @@
 import { NavigationRouteContext } from '@react-navigation/native';
-import { Profiler, useContext } from 'react';
+import { type ComponentProps, Profiler, useContext } from 'react';
 
+import type * as ScreenModule from '../../../components/layout/Screen';
+import type * as HooksModule from '../../../store/hooks';
 import type { RootState } from '../../../store/types';
 
-const screenModule = jest.requireActual('../../../components/layout/Screen');
-const hooksModule = jest.requireActual('../../../store/hooks');
+const screenModule = jest.requireActual<typeof ScreenModule>('../../../components/layout/Screen');
+const hooksModule = jest.requireActual<typeof HooksModule>('../../../store/hooks');
 const { Screen } = screenModule;
 const { useAppSelector } = hooksModule;
 
 const renderedRoutes = new Set<string>();
 const selectingRoutes = new Set<string>();
 
-function ProfiledScreen(props: object) {
+function ProfiledScreen(props: ComponentProps<typeof Screen>) {
   const routeName = useContext(NavigationRouteContext)?.name ?? '';
   return (
     <Profiler id={routeName} onRender={id => renderedRoutes.add(id)}>
