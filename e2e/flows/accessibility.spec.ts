@@ -1,14 +1,14 @@
 import { AxeBuilder } from '@axe-core/playwright';
 
+import { CAPTURE_SEQUENCES } from '../captureSequences';
 import { expect, test } from '../support/test';
-import { TOURS } from '../tours';
 
 // Axe would measure the contrast of text that is still fading in.
 test.use({ contextOptions: { reducedMotion: 'reduce' } });
 
-for (const [tourName, runTour] of Object.entries(TOURS)) {
-  test(`axe finds no serious or critical violation in ${tourName}`, async ({ app, page }) => {
-    await runTour(app, async stateName => {
+for (const [sequenceName, runSequence] of Object.entries(CAPTURE_SEQUENCES)) {
+  test(`axe finds no serious or critical violation in ${sequenceName}`, async ({ app, page }) => {
+    await runSequence(app, async stateName => {
       const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
       const findings = violations
         .filter(({ impact }) => impact === 'serious' || impact === 'critical')

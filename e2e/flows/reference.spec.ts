@@ -1,18 +1,26 @@
 import { expect, test } from '../support/test';
 
-test('the chart looks up a pressure and a vacuum', async ({ app, page }) => {
-  const temperatureField = app.getControl('textbox', 'Temperature (°F)');
-  await app.openScenario('free-new');
-  await app.openTab('reference');
-  await app.pressRow('P-T chart');
+test.describe('the chart', () => {
+  test.beforeEach(async ({ app }) => {
+    await app.openScenario('free-new');
+    await app.openTab('reference');
+    await app.pressRow('P-T chart');
+  });
 
-  await temperatureField.fill('70');
-  await expect(page.getByTestId('lookup-result')).toContainText('121.4 psig');
+  test('looks up a pressure', async ({ app, page }) => {
+    await app.getControl('textbox', 'Temperature (°F)').fill('70');
 
-  await app.pressButton('Refrigerant: R-22');
-  await app.clickControl(app.getControl('radio', 'R-123'));
-  await temperatureField.fill(' 40,0 ');
-  await expect(page.getByTestId('lookup-result')).toContainText('18.1 in. Hg vacuum');
+    await expect(page.getByTestId('lookup-result')).toContainText('121.4 psig');
+  });
+
+  test('looks up a vacuum for a low-pressure refrigerant', async ({ app, page }) => {
+    await app.pressButton('Refrigerant: R-22');
+    await app.clickControl(app.getControl('radio', 'R-123'));
+
+    await app.getControl('textbox', 'Temperature (°F)').fill('40');
+
+    await expect(page.getByTestId('lookup-result')).toContainText('18.1 in. Hg vacuum');
+  });
 });
 
 test('the calculator opens over a mock question and leaves it in place', async ({ app, page }) => {

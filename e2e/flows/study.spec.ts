@@ -3,20 +3,33 @@ import { expect, test } from '../support/test';
 
 const [firstLesson, lockedLesson] = bundledLessons;
 
-test('a lesson pages by swipe and resumes at that card', async ({ app, page }) => {
-  const expectedPosition = `Card 2 of ${firstLesson.cards.length}`;
-  await app.openScenario('free-new');
-  await app.pressRow(firstLesson.title);
+test.describe('a lesson', () => {
+  const secondCardLabel = `Card 2 of ${firstLesson.cards.length}`;
 
-  await page.mouse.move(340, 400);
-  await page.mouse.down();
-  await page.mouse.move(60, 400, { steps: 10 });
-  await page.mouse.up();
-  await expect(app.getText(expectedPosition)).toBeVisible();
+  test.beforeEach(async ({ app }) => {
+    await app.openScenario('free-new');
+    await app.pressRow(firstLesson.title);
+    await app.getText(/^Card 1 of/).waitFor();
+  });
 
-  await page.reload();
-  await app.pressRow('Continue lesson');
-  await expect(app.getText(expectedPosition)).toBeVisible();
+  test('pages by swipe', async ({ app, page }) => {
+    await page.mouse.move(340, 400);
+    await page.mouse.down();
+    await page.mouse.move(60, 400, { steps: 10 });
+    await page.mouse.up();
+
+    await expect(app.getText(secondCardLabel)).toBeVisible();
+  });
+
+  test('resumes at its last card after a reload', async ({ app, page }) => {
+    await app.pressNext();
+    await app.getText(secondCardLabel).waitFor();
+
+    await page.reload();
+    await app.pressRow('Continue lesson');
+
+    await expect(app.getText(secondCardLabel)).toBeVisible();
+  });
 });
 
 test('buying from a locked lesson lands on it unlocked', async ({ app }) => {
@@ -54,7 +67,6 @@ test('a mock keeps its question and answer through a rotation', async ({ app, pa
 });
 
 test('a Lightning round ends after 60 seconds and lists the miss', async ({ app, page }) => {
-  await page.clock.install();
   await app.openScenario('paid-new');
   await app.openTile('lightning');
   await app.pressButton('Start round');
@@ -79,13 +91,13 @@ test('Progress opens a past result from the mock history', async ({ app }) => {
   await expect(app.getControl('tab', 'All 100')).toBeVisible();
 });
 
-test('settings apply at once and survive a reload', async ({ app, page }) => {
+test('settings survive a reload', async ({ app, page }) => {
   await app.openScenario('paid-new');
   await app.openSettings();
   await app.pressRow('Type I', 'radio');
   await app.pressRow('40', 'radio');
   await app.pressRow('Español', 'radio');
-  await expect(app.getControl('heading', 'Ajustes')).toBeVisible();
+  await app.getControl('heading', 'Ajustes').waitFor();
 
   await page.reload();
 

@@ -1,5 +1,5 @@
+import { CAPTURE_SEQUENCES } from '../captureSequences';
 import { test } from '../support/test';
-import { TOURS } from '../tours';
 
 const SETTLE_DURATION_MS = 350;
 
@@ -25,14 +25,16 @@ for (const [deviceName, { options, insets }] of Object.entries(DEVICES)) {
   test.describe(deviceName, () => {
     test.use({ ...options, contextOptions: { reducedMotion: 'reduce' } });
 
-    for (const [tourName, runTour] of Object.entries(TOURS)) {
-      test(`captures ${tourName}`, async ({ app, page, context }) => {
+    for (const [sequenceName, runSequence] of Object.entries(CAPTURE_SEQUENCES)) {
+      test(`captures ${sequenceName}`, async ({ app, page, context }) => {
         const session = await context.newCDPSession(page);
         await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
 
-        await runTour(app, async stateName => {
+        await runSequence(app, async stateName => {
           await page.waitForTimeout(SETTLE_DURATION_MS);
-          await page.screenshot({ path: `screenshots/${deviceName}/${tourName}-${stateName}.png` });
+          await page.screenshot({
+            path: `screenshots/${deviceName}/${sequenceName}-${stateName}.png`,
+          });
         });
       });
     }

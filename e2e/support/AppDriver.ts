@@ -16,15 +16,15 @@ const questionsByStem = new Map(
 );
 
 /** Matches an accessible name that begins with the whole words of `text`. */
-function matchPrefix(text: string) {
+function buildPrefixPattern(text: string) {
   return new RegExp(`^${text.replace(/[.*+?^${}()|[\]\\]/g, '\\$&')}(?!\\w)`);
 }
 
 /** Drives the browser preview as a learner would, in either language. */
 export class AppDriver {
   readonly t;
-  /** Set by a test that provokes a fault which the app is meant to log. */
-  expectedLog: RegExp | undefined;
+  /** Matches the console messages that a test expects after it injects a fault. */
+  expectedLogPattern: RegExp | undefined;
   private lastClickPoint = { x: Infinity, y: Infinity };
 
   constructor(
@@ -64,14 +64,14 @@ export class AppDriver {
     this.lastClickPoint = point;
   }
 
-  /** An open dialog is last in the document, so its button wins over one of the same name. */
+  /** Presses the last button named `name`, because an open dialog is last in the document. */
   async pressButton(name: Name) {
     await this.clickControl(this.getControl('button', name).last());
   }
 
   /** Presses the first row or tile whose title is `title`. */
   async pressRow(title: string, role: Role = 'button') {
-    await this.clickControl(this.getControl(role, matchPrefix(title)).first());
+    await this.clickControl(this.getControl(role, buildPrefixPattern(title)).first());
   }
 
   async pressTab(name: Name) {
@@ -117,11 +117,12 @@ export class AppDriver {
     return { question, chosenIndex };
   }
 
-  /** Answers `count` questions, the first `missCount` of them wrongly, pressing Next after each. */
-  async answerQuestions(count: number, missCount = 0) {
-    for (let index = 0; index < count; index += 1) {
-      await this.answerQuestion(index >= missCount);
+  /** Answers `questionCount` questions, the first `wrongCount` wrongly, with Next after each. */
+  async answerQuestions(questionCount: number, wrongCount = 0) {
+    for (let index = 0; index < questionCount; index += 1) {
+      const { question } = await this.answerQuestion(index >= wrongCount);
       await this.pressNext();
+      await expect(this.getStem().and(this.getText(question.stem))).toBeHidden();
     }
   }
 
@@ -150,16 +151,16 @@ export class AppDriver {
     await this.pressButton(this.t('mock.start'));
   }
 
-  /** Answers the last `count` questions of the open mock and submits it. */
-  async finishMock(count: number, missCount = 0) {
-    await this.answerQuestions(count - 1, missCount);
+  /** Answers the last `questionCount` questions of the open mock and submits it. */
+  async finishMock(questionCount: number, wrongCount = 0) {
+    await this.answerQuestions(questionCount - 1, wrongCount);
     await this.answerQuestion();
     await this.pressButton(this.t('mock.finish'));
     await this.pressButton(this.t('mock.submit'));
   }
 
   /** Pages from the first card of an open lesson to its quiz. */
-  async readLesson(cardCount: number) {
+  async startQuiz(cardCount: number) {
     for (let index = 1; index < cardCount; index += 1) await this.pressNext();
     await this.pressButton(this.t('learn.startQuiz'));
   }

@@ -1,4 +1,4 @@
-import type { Tour } from './Tour';
+import type { CaptureSequence } from './CaptureSequence';
 
 const PAGE_NAMES = [
   'chart',
@@ -10,7 +10,7 @@ const PAGE_NAMES = [
   'examDay',
 ] as const;
 
-export const referenceTours: Record<string, Tour> = {
+export const referenceSequences: Record<string, CaptureSequence> = {
   reference: async (app, capture) => {
     await app.openScenario('paid-new');
     for (const pageName of PAGE_NAMES) {
@@ -38,6 +38,7 @@ export const referenceTours: Record<string, Tour> = {
     await app.getControl('tab', app.t('reference.search.filter.all')).waitFor();
     await capture('results');
     await searchField.fill('zzzz');
+    await app.getText(app.t('reference.search.emptyTitle')).waitFor();
     await capture('no-results');
   },
 };

@@ -1,10 +1,10 @@
+import type { CaptureSequence } from './CaptureSequence';
 import { bundledLessons } from '../../content/bundledLessons';
-import type { Tour } from './Tour';
 
 const [firstLesson] = bundledLessons;
 const tableLesson = bundledLessons.find(lesson => lesson.cards.join().includes('| ---'))!;
 
-export const studyTours: Record<string, Tour> = {
+export const studySequences: Record<string, CaptureSequence> = {
   practice: async (app, capture) => {
     await app.openScenario('paid-new');
     await app.startPractice();
@@ -56,7 +56,6 @@ export const studyTours: Record<string, Tour> = {
   },
 
   lightning: async (app, capture) => {
-    await app.page.clock.install();
     await app.openScenario('paid-new');
     await app.openTile('lightning');
     await capture('start');

@@ -1,6 +1,6 @@
-import type { Tour } from './Tour';
+import type { CaptureSequence } from './CaptureSequence';
 
-export const mockTours: Record<string, Tour> = {
+export const mockSequences: Record<string, CaptureSequence> = {
   mock: async (app, capture) => {
     const { t } = app;
     await app.openScenario('paid-midway');

@@ -1,13 +1,13 @@
+import type { CaptureSequence } from './CaptureSequence';
 import { STORE_TIMEOUT_MS } from '../../services/billing/BillingService';
 import type { AppDriver } from '../support/AppDriver';
-import type { Tour } from './Tour';
 
-async function openPaywall(app: AppDriver, billing: string) {
-  await app.openScenario('free-new', { billing });
+async function openPaywall(app: AppDriver, billingMode: string) {
+  await app.openScenario('free-new', { billing: billingMode });
   await app.pressRow(app.t('common.unlockAll'));
 }
 
-export const settingsTours: Record<string, Tour> = {
+export const settingsSequences: Record<string, CaptureSequence> = {
   settings: async (app, capture) => {
     const { t } = app;
     await app.openScenario('paid-midway');
@@ -17,9 +17,11 @@ export const settingsTours: Record<string, Tour> = {
     await app.scrollToText(t('settings.display'));
     await capture('data');
     await app.pickBackup(await app.exportBackup());
+    await app.getControl('button', t('records.restore.confirm')).waitFor();
     await capture('restore');
     await app.pressButton(t('common.cancel'));
     await app.pickBackup('package.json');
+    await app.getText(t('records.restore.refused')).waitFor();
     await capture('restore-refused');
     await app.pressRow(t('records.reset.title'));
     await app.page.getByRole('textbox').fill('reset');
@@ -38,7 +40,6 @@ export const settingsTours: Record<string, Tour> = {
   },
 
   paywall: async (app, capture) => {
-    await app.page.clock.install();
     await openPaywall(app, 'succeed');
     await app.getControl('button', app.t('paywall.buy.monthly')).waitFor();
     await capture('offers');
@@ -48,16 +49,17 @@ export const settingsTours: Record<string, Tour> = {
     await app.pressButton(app.t('legal.terms.title'));
     await capture('terms');
 
-    for (const billing of ['cancel', 'fail', 'pendingThenApproved']) {
-      await openPaywall(app, billing);
+    for (const billingMode of ['cancel', 'fail', 'pendingThenApproved']) {
+      await openPaywall(app, billingMode);
       await app.pressButton(app.t('paywall.buy.monthly'));
       await app.page.getByRole('alert').waitFor();
-      await capture(billing);
+      await capture(billingMode);
     }
 
     await openPaywall(app, 'timeOut');
     await capture('loading');
     await app.page.clock.fastForward(STORE_TIMEOUT_MS);
+    await app.page.getByRole('alert').waitFor();
     await capture('timeout');
     await openPaywall(app, 'unreachable');
     await app.page.getByRole('alert').waitFor();
@@ -66,16 +68,16 @@ export const settingsTours: Record<string, Tour> = {
 
   storage: async (app, capture) => {
     const { page, t } = app;
-    app.expectedLog = /^(Quarantined|Writing key|Opening the store)/;
+    app.expectedLogPattern = /^(Quarantined|Writing key|Opening the store)/;
 
-    async function reloadUntilText(text: string) {
+    async function reloadAndWaitForText(text: string) {
       await page.reload();
       await app.getText(text).waitFor();
     }
 
     await app.openScenario('free-new');
     await page.evaluate(() => localStorage.setItem('entitlement', '{"tier'));
-    await reloadUntilText(t('records.quarantined.title'));
+    await reloadAndWaitForText(t('records.quarantined.title'));
     await capture('quarantined');
 
     await page.evaluate(() => {
@@ -86,7 +88,7 @@ export const settingsTours: Record<string, Tour> = {
     });
     await app.pressButton(t('common.dismiss'));
     await capture('write-failed');
-    await reloadUntilText(t('records.status.newerVersion.title'));
+    await reloadAndWaitForText(t('records.status.newerVersion.title'));
     await capture('newer-version');
 
     await page.addInitScript(() => {
@@ -94,7 +96,7 @@ export const settingsTours: Record<string, Tour> = {
         throw new Error('The storage cannot be read');
       };
     });
-    await reloadUntilText(t('records.status.readFailed.title'));
+    await reloadAndWaitForText(t('records.status.readFailed.title'));
     await capture('read-failed');
   },
 };

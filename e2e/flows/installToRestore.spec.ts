@@ -31,7 +31,7 @@ for (const locale of ['en-US', 'es-US']) {
         await app.openTab('learn');
         for (const lesson of bundledLessons.slice(0, 2)) {
           await app.pressRow(lesson.title);
-          await app.readLesson(lesson.cards.length);
+          await app.startQuiz(lesson.cards.length);
           await app.answerQuestions(lesson.quizQuestionIds.length);
           await app.pressButton(t('learn.finish.backToLearn'));
         }

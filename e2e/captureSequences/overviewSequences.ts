@@ -1,14 +1,15 @@
 import { addDays } from 'date-fns/addDays';
 import { millisecondsInDay } from 'date-fns/constants';
 
+import type { CaptureSequence } from './CaptureSequence';
 import type { AppDriver } from '../support/AppDriver';
-import type { Tour } from './Tour';
+import { START_TIME } from '../support/test';
 
 async function openCoreGauge(app: AppDriver) {
   await app.pressButton(/Core: .* 100$/);
 }
 
-export const overviewTours: Record<string, Tour> = {
+export const overviewSequences: Record<string, CaptureSequence> = {
   'first-use': async (app, capture) => {
     await app.openScenario('fresh-install');
     await capture('onboarding');
@@ -56,8 +57,6 @@ export const overviewTours: Record<string, Tour> = {
   },
 
   coach: async (app, capture) => {
-    const today = new Date('2027-03-10T18:00:00Z');
-    await app.page.clock.install({ time: today });
     await app.openScenario('ready-to-book');
     await capture('time-to-book');
     await openCoreGauge(app);
@@ -66,7 +65,7 @@ export const overviewTours: Record<string, Tour> = {
     await app.openScenario('paid-new');
     await app.pressButton(app.t('coach.examDate.noDate'));
     await capture('exam-date');
-    await app.pressButton(app.t('common.longDate', { date: addDays(today, 2) }));
+    await app.pressButton(app.t('common.longDate', { date: addDays(START_TIME, 2) }));
     await app.scrollToText(app.t('coach.plan.title'));
     await capture('date-too-close');
     await app.page.clock.fastForward(4 * millisecondsInDay);
