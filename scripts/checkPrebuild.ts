@@ -33,19 +33,19 @@ const EXPECTED_ORIENTATIONS = ['Portrait', 'PortraitUpsideDown', 'LandscapeLeft'
   .map(orientation => `<string>UIInterfaceOrientation${orientation}</string>`)
   .join('');
 
-function runPrebuild(scratchDirectory: string): void {
+function runPrebuild(temporaryDirectory: string): void {
   for (const input of PREBUILD_INPUTS) {
-    cpSync(path.join(PROJECT_DIRECTORY, input), path.join(scratchDirectory, input), {
+    cpSync(path.join(PROJECT_DIRECTORY, input), path.join(temporaryDirectory, input), {
       recursive: true,
     });
   }
   symlinkSync(
     path.join(PROJECT_DIRECTORY, 'node_modules'),
-    path.join(scratchDirectory, 'node_modules'),
+    path.join(temporaryDirectory, 'node_modules'),
     'junction',
   );
   execFileSync(process.execPath, [require.resolve('expo/bin/cli'), 'prebuild', '--no-install'], {
-    cwd: scratchDirectory,
+    cwd: temporaryDirectory,
     env: { ...process.env, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
     stdio: 'inherit',
   });
@@ -114,8 +114,8 @@ function checkAndroidProject(androidDirectory: string): void {
   assert(existsSync(notificationIconPath), `${notificationIconPath} does not exist`);
 }
 
-function checkIosProject(scratchDirectory: string): void {
-  const infoPlistPath = IOSConfig.Paths.getInfoPlistPath(scratchDirectory);
+function checkIosProject(temporaryDirectory: string): void {
+  const infoPlistPath = IOSConfig.Paths.getInfoPlistPath(temporaryDirectory);
   assertFileContains(
     infoPlistPath,
     '<key>RCTAsyncStorageExcludeFromBackup</key><false/>',
@@ -133,29 +133,29 @@ function checkIosProject(scratchDirectory: string): void {
   assert.deepEqual(permissionKeys, ['NSLocalNetworkUsageDescription']);
 
   assert.equal(
-    IOSConfig.BundleIdentifier.getBundleIdentifierFromPbxproj(scratchDirectory),
+    IOSConfig.BundleIdentifier.getBundleIdentifierFromPbxproj(temporaryDirectory),
     APP_IDENTIFIER,
   );
   assertFileContains(
-    IOSConfig.Paths.getPBXProjectPath(scratchDirectory),
+    IOSConfig.Paths.getPBXProjectPath(temporaryDirectory),
     'TARGETED_DEVICE_FAMILY = "1,2"',
   );
 
-  const entitlementsPath = IOSConfig.Entitlements.getEntitlementsPath(scratchDirectory);
+  const entitlementsPath = IOSConfig.Entitlements.getEntitlementsPath(temporaryDirectory);
   assert(entitlementsPath, 'The iOS project has no entitlements file');
   assert.doesNotMatch(readFileSync(entitlementsPath, 'utf8'), /aps-environment/);
 }
 
 async function checkPrebuild(): Promise<void> {
-  const scratchDirectory = mkdtempSync(path.join(tmpdir(), 'subcool-prebuild-'));
+  const temporaryDirectory = mkdtempSync(path.join(tmpdir(), 'subcool-prebuild-'));
   try {
-    runPrebuild(scratchDirectory);
-    await checkAndroidManifest(`${scratchDirectory}/android/app/src`);
-    checkAndroidProject(`${scratchDirectory}/android`);
-    checkIosProject(scratchDirectory);
+    runPrebuild(temporaryDirectory);
+    await checkAndroidManifest(`${temporaryDirectory}/android/app/src`);
+    checkAndroidProject(`${temporaryDirectory}/android`);
+    checkIosProject(temporaryDirectory);
     console.log('The generated Android and iOS projects match the release configuration.');
   } finally {
-    rmSync(scratchDirectory, { recursive: true, force: true });
+    rmSync(temporaryDirectory, { recursive: true, force: true });
   }
 }
 

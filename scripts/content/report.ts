@@ -24,10 +24,7 @@ import { findBrokenFigureReferences, findBrokenReferences } from './checks/refer
 import { assertKnownValues, runCommand } from './commandLine';
 import { type Pack, readPack } from './pack/readPack';
 import type { Lesson, Question } from '../../domain/types/content';
-
-function formatPercent(share: number): string {
-  return `${(share * 100).toFixed(1)}%`;
-}
+import { formatPercent } from '../formatPercent';
 
 /** An empty citation or figure file is one fault, not one fault per usage. */
 function collectFaults(pack: Pack): Record<string, string[]> {

@@ -58,13 +58,13 @@ function printStatus(pack: Pack, kind: ReviewKind): void {
     ...getReviewStatus(item, records),
   }));
   const pendingItems = items.filter(({ verdict }) => verdict !== 'pass');
-  const sentBackItems = items.filter(({ latestFailure }) => latestFailure);
-  const overruledItems = sentBackItems.filter(
+  const previouslyFailedItems = items.filter(({ latestFailure }) => latestFailure);
+  const passedUnchangedItems = previouslyFailedItems.filter(
     item => item.verdict === 'pass' && item.latestFailure?.contentHash === item.contentHash,
   );
   console.log(
     `${kind}: ${items.length - pendingItems.length} current, ${pendingItems.length} pending, ` +
-      `${sentBackItems.length} ever sent back (${overruledItems.length} later passed unchanged)`,
+      `${previouslyFailedItems.length} failed at least once (${passedUnchangedItems.length} later passed unchanged)`,
   );
   const pendingGroups = new Set(pendingItems.map(({ group }) => group));
   if (pendingGroups.size > 0) console.log(`  pending groups: ${[...pendingGroups].join(' ')}`);

@@ -1,4 +1,5 @@
 import type { GuessingStrategy } from './guessingStrategies';
+import { sumValues } from '../../../domain/collections';
 import { OPTION_COUNT, type Question } from '../../../domain/types/content';
 
 export const GUESSING_SCORE_LIMIT = 0.32;
@@ -31,7 +32,7 @@ function guessAnswer(strategy: GuessingStrategy, question: Question): Guess {
 
 function calculateMeanScore(guesses: readonly Guess[]): number {
   if (guesses.length === 0) return 0;
-  return guesses.reduce((sum, { score }) => sum + score, 0) / guesses.length;
+  return sumValues(guesses.map(({ score }) => score)) / guesses.length;
 }
 
 export function scoreStrategy(

@@ -1,4 +1,5 @@
 import { calculateSimilarity, countSharedKeywords, extractKeywords } from './text';
+import { sumValues } from '../../../domain/collections';
 import type { Question } from '../../../domain/types/content';
 
 type Prompt = Pick<Question, 'stem' | 'options'>;
@@ -84,7 +85,7 @@ function compareOptions({ options }: Prompt): number[][] {
 }
 
 function sumSimilarities(prompt: Prompt): number[] {
-  return compareOptions(prompt).map(row => row.reduce((sum, similarity) => sum + similarity, 0));
+  return compareOptions(prompt).map(sumValues);
 }
 
 function getMaximumSimilarities(prompt: Prompt): number[] {
