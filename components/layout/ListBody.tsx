@@ -1,9 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../consts/layout';
 import { useBodyPadding } from '../../hooks/useBodyPadding';
+
+/** Ignores an item that shows only its last few points, and a list that was never scrolled. */
+const VIEWABILITY_CONFIG = { viewAreaCoveragePercentThreshold: 10, waitForInteraction: true };
 
 type Props<Item> = {
   items: readonly Item[];
@@ -12,6 +15,10 @@ type Props<Item> = {
   header?: ReactElement;
   empty?: ReactElement;
   pane?: 'left' | 'right';
+  /** The item at the top on mount. Index 0, or an index out of range, starts at `header`. */
+  initialIndex?: number;
+  /** Called after a scroll, with the value to pass as `initialIndex` on the next mount. */
+  onFirstVisibleIndexChange?: (index: number) => void;
 };
 
 function ItemGap(): ReactElement {
@@ -26,8 +33,13 @@ export function ListBody<Item>({
   header,
   empty,
   pane,
+  initialIndex = 0,
+  onFirstVisibleIndexChange,
 }: Props<Item>): ReactElement {
   const padding = useBodyPadding(pane);
+  const [initialScrollIndex] = useState(
+    initialIndex > 0 && initialIndex < items.length ? initialIndex : undefined,
+  );
   return (
     <View style={styles.container}>
       <FlashList
@@ -38,6 +50,12 @@ export function ListBody<Item>({
         ListHeaderComponent={header}
         ListHeaderComponentStyle={styles.header}
         ListEmptyComponent={empty}
+        initialScrollIndex={initialScrollIndex}
+        viewabilityConfig={VIEWABILITY_CONFIG}
+        onViewableItemsChanged={({ viewableItems }) => {
+          const index = viewableItems[0]?.index;
+          if (typeof index === 'number') onFirstVisibleIndexChange?.(index);
+        }}
         maintainVisibleContentPosition={{ disabled: true }}
         automaticallyAdjustKeyboardInsets
         keyboardShouldPersistTaps="handled"
