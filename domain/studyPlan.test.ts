@@ -63,15 +63,17 @@ function findItem(kind: PlanItem['kind'], overrides: Partial<StudyPlanInput>) {
 describe('the list', () => {
   it('starts a new learner with the first lesson and the first unit', () => {
     expect(buildStudyPlan(buildInput({}))).toEqual([
-      { kind: 'lesson', lesson: freeLesson, lessonsLeftToday: 1 },
-      { kind: 'practice', unit: firstUnit, accuracyPercent: null },
+      { kind: 'lesson', lesson: freeLesson, lessonsLeftToday: null },
+      { kind: 'practice', unit: firstUnit, reason: 'unseen', accuracyPercent: null },
     ]);
   });
 
   it.each<[Partial<StudyPlanInput>, string[]]>([
     [{}, ['review', 'lesson', 'weakSpots', 'practice', 'mock']],
     [{ schedule: { status: 'datePassed' } }, ['review', 'lesson', 'weakSpots', 'practice', 'mock']],
-    [{ schedule: { status: 'examToday' } }, ['review', 'weakSpots', 'practice']],
+    [{ schedule: { status: 'examToday' } }, ['review']],
+    [{ schedule: { status: 'examToday' }, dueReviewCount: 0 }, ['weakSpots']],
+    [{ sections: [buildSection({ advice: 'book' })] }, ['review', 'weakSpots']],
     [{ access: FREE_ACCESS }, ['review', 'lesson', 'weakSpots', 'practice', 'mock', 'unlock']],
   ])('with work of every kind and %j is %j', (overrides, expectedKinds) => {
     const sections = [buildSection({ hasMockInProgress: true })];
@@ -118,28 +120,38 @@ describe('the lesson', () => {
 });
 
 describe('practice', () => {
-  it.each<[string, Partial<UnitCoverage>, Partial<UnitCoverage>, number | null]>([
-    ['a weak unit to an unseen one', {}, { seenCount: 3, accuracyPercent: 66 }, 66],
-    ['a unit with unseen questions to a complete one', { seenCount: 20 }, { seenCount: 19 }, null],
+  it.each<[string, Partial<UnitCoverage>, Partial<UnitCoverage>, string]>([
+    ['a weak unit to an unseen one', {}, { seenCount: 3, accuracyPercent: 66 }, 'weakest'],
+    [
+      'a unit with unseen questions to a complete one',
+      { seenCount: 20 },
+      { seenCount: 19 },
+      'unseen',
+    ],
     [
       'a unit whose open questions are unseen, though locked ones were seen',
       { seenCount: 20 },
       { seenCount: 5, openQuestionCount: 2, openSeenCount: 0 },
-      null,
+      'unseen',
     ],
-    ['the least accurate unit', { seenCount: 20 }, { seenCount: 20, accuracyPercent: 85 }, 85],
+    [
+      'the least accurate unit',
+      { seenCount: 20 },
+      { seenCount: 20, accuracyPercent: 85 },
+      'leastAccurate',
+    ],
     [
       'an open unit to a locked one',
       { seenCount: 3, accuracyPercent: 0, openQuestionCount: 0 },
       {},
-      null,
+      'unseen',
     ],
-  ])('prefers %s', (_, otherCoverage, preferredCoverage, accuracyPercent) => {
+  ])('prefers %s', (_, otherCoverage, preferredCoverage, reason) => {
     const units = [otherCoverage, { ...preferredCoverage, unit: secondUnit }].map(buildCoverage);
 
     const item = findItem('practice', { sections: [buildSection({ units })] });
 
-    expect(item).toMatchObject({ unit: secondUnit, accuracyPercent });
+    expect(item).toMatchObject({ unit: secondUnit, reason });
   });
 
   describe('for a section that lacks only the pass estimate', () => {

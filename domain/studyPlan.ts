@@ -26,13 +26,23 @@ export type StudyPlanInput = {
   weakSpotCount: number;
 };
 
+type PracticeReason = 'weakest' | 'unseen' | 'leastAccurate';
+
 export type PlanItem =
   | { kind: 'review'; questionCount: number }
   | { kind: 'weakSpots'; questionCount: number }
-  | { kind: 'lesson'; lesson: Lesson; lessonsLeftToday: number }
-  | { kind: 'practice'; unit: Unit; accuracyPercent: number | null }
+  /** `lessonsLeftToday` is null without a future exam date. */
+  | { kind: 'lesson'; lesson: Lesson; lessonsLeftToday: number | null }
+  | { kind: 'practice'; unit: Unit; reason: PracticeReason; accuracyPercent: number | null }
   | { kind: 'sectionPractice' | 'mock'; sectionId: SectionId }
   | { kind: 'unlock' };
+
+/** Returns the `sections` that still have work to plan: those whose advice is not `book`. */
+export function getUnreadySections<Section extends { advice: BookingAdvice }>(
+  sections: readonly Section[],
+): Section[] {
+  return sections.filter(({ advice }) => advice !== 'book');
+}
 
 function getOpenLessons(section: SectionPlanInput, access: AccessContext): Lesson[] {
   return section.unfinishedLessons.filter(
@@ -44,9 +54,22 @@ function planLesson({ sections, schedule, access }: StudyPlanInput): PlanItem | 
   const openLessons = sections.flatMap(section => getOpenLessons(section, access));
   const [lesson] = openLessons;
   const lessonsLeftToday =
-    'lessonsLeftToday' in schedule ? Math.min(schedule.lessonsLeftToday, openLessons.length) : 1;
+    'lessonsLeftToday' in schedule ? Math.min(schedule.lessonsLeftToday, openLessons.length) : null;
   if (!lesson || lessonsLeftToday === 0 || schedule.status === 'examToday') return null;
   return { kind: 'lesson', lesson, lessonsLeftToday };
+}
+
+function createPracticeItem(
+  coverage: UnitCoverage | undefined,
+  reason: PracticeReason,
+): PlanItem | null {
+  if (!coverage) return null;
+  return {
+    kind: 'practice',
+    unit: coverage.unit,
+    reason,
+    accuracyPercent: coverage.accuracyPercent,
+  };
 }
 
 /** Picks the weakest unit, or the first with unseen questions, or else the least accurate. */
@@ -54,15 +77,12 @@ function planUnitPractice(sections: readonly SectionPlanInput[]): PlanItem | nul
   const units = sections
     .flatMap(section => section.units)
     .filter(unit => unit.openQuestionCount > 0);
-  const [weakestUnit] = rankWeakUnits(units);
   const unseenUnit = units.find(unit => unit.openSeenCount < unit.openQuestionCount);
-  if (!weakestUnit && unseenUnit) {
-    return { kind: 'practice', unit: unseenUnit.unit, accuracyPercent: null };
-  }
-
-  const coverage = weakestUnit ?? sortByAccuracy(units)[0];
-  if (!coverage) return null;
-  return { kind: 'practice', unit: coverage.unit, accuracyPercent: coverage.accuracyPercent };
+  return (
+    createPracticeItem(rankWeakUnits(units)[0], 'weakest') ??
+    createPracticeItem(unseenUnit, 'unseen') ??
+    createPracticeItem(sortByAccuracy(units)[0], 'leastAccurate')
+  );
 }
 
 function planPractice({ sections, access }: StudyPlanInput): PlanItem | null {
@@ -93,18 +113,24 @@ function planMock(input: StudyPlanInput): PlanItem | null {
   return { kind: 'mock', sectionId: section.sectionId };
 }
 
-/** Returns today's list. Every item but the closing `unlock` is open on the learner's tier. */
+/**
+ * Returns today's list, which has at most one item on the exam date. Every item but the closing
+ * `unlock` is open on the learner's tier.
+ */
 export function buildStudyPlan(input: StudyPlanInput): PlanItem[] {
-  const { dueReviewCount, weakSpotCount, access } = input;
+  const { dueReviewCount, weakSpotCount, access, schedule } = input;
+  const isExamToday = schedule.status === 'examToday';
+  const unreadyInput = { ...input, sections: getUnreadySections(input.sections) };
   const items: (PlanItem | null)[] = [
     dueReviewCount > 0 ? { kind: 'review', questionCount: dueReviewCount } : null,
-    planLesson(input),
+    planLesson(unreadyInput),
     weakSpotCount > 0 ? { kind: 'weakSpots', questionCount: weakSpotCount } : null,
-    planPractice(input),
+    planPractice(unreadyInput),
     planMock(input),
-    access.isPaid ? null : { kind: 'unlock' },
+    access.isPaid || isExamToday ? null : { kind: 'unlock' },
   ];
-  return items.filter(item => item !== null);
+  const plan = items.filter(item => item !== null);
+  return isExamToday ? plan.slice(0, 1) : plan;
 }
 
 /**
@@ -112,7 +138,7 @@ export function buildStudyPlan(input: StudyPlanInput): PlanItem[] {
  * section with other advice, and returns null when there is none.
  */
 export function getNextStep(sectionId: SectionId, input: StudyPlanInput): PlanItem | null {
-  const unreadySections = input.sections.filter(({ advice }) => advice !== 'book');
+  const unreadySections = getUnreadySections(input.sections);
   const section =
     unreadySections.find(candidate => candidate.sectionId === sectionId) ?? unreadySections[0];
   if (!section) return null;

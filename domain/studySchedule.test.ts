@@ -4,7 +4,13 @@ import { sumValues } from './collections';
 import { calculateStudySchedule, type RemainingWork, type StudySchedule } from './studySchedule';
 import { assertProperty, getDateAt, TODAY } from '../tests/support/domainBuilders';
 
-const NO_WORK = { lessonCount: 0, lessonsCompletedToday: 0, unseenQuestionCount: 0, mockCount: 0 };
+const NO_WORK = {
+  lessonCount: 0,
+  lessonsCompletedToday: 0,
+  unseenQuestionCount: 0,
+  queuedQuestionCount: 0,
+  mockCount: 0,
+};
 
 function scheduleWork(daysLeft: number, work: Partial<RemainingWork> = {}): StudySchedule {
   return calculateStudySchedule(TODAY, getDateAt(daysLeft), { ...NO_WORK, ...work });
@@ -39,6 +45,7 @@ it.each([
   [{ lessonCount: 20, unseenQuestionCount: 200, mockCount: 6 }, 10, 30, 'onTrack'],
   [{ unseenQuestionCount: 240 }, 1, 120, 'onTrack'],
   [{ unseenQuestionCount: 241 }, 1, 125, 'tooClose'],
+  [{ unseenQuestionCount: 100, queuedQuestionCount: 100 }, 5, 20, 'onTrack'],
   [{ lessonCount: 60 }, 2, 120, 'onTrack'],
   [{ lessonCount: 61 }, 2, 125, 'tooClose'],
 ])('spreads %j over %d days as %d minutes a day, %s', (work, daysLeft, minutesPerDay, status) => {

@@ -15,6 +15,8 @@ export type RemainingWork = {
   lessonCount: number;
   lessonsCompletedToday: number;
   unseenQuestionCount: number;
+  /** Due reviews and weak spots. */
+  queuedQuestionCount: number;
   mockCount: number;
 };
 
@@ -54,7 +56,7 @@ export function calculateStudySchedule(
   const lessonsLeftToday = Math.max(0, lessonsPerDay - work.lessonsCompletedToday);
   const totalMinutes =
     work.lessonCount * MINUTES_PER_LESSON +
-    work.unseenQuestionCount * MINUTES_PER_QUESTION +
+    (work.unseenQuestionCount + work.queuedQuestionCount) * MINUTES_PER_QUESTION +
     work.mockCount * MINUTES_PER_MOCK;
   const requiredMinutes = Math.max(totalMinutes / daysLeft, lessonsLeftToday * MINUTES_PER_LESSON);
   const stepsPerDay = Math.max(1, Math.ceil(requiredMinutes / MINUTES_ROUNDING_STEP));

@@ -9,6 +9,10 @@ async function openCoreGauge(app: AppDriver) {
   await app.pressButton(/Core: .* 100$/);
 }
 
+async function pickExamDate(app: AppDriver, daysLeft: number) {
+  await app.pressButton(app.t('common.longDate', { date: addDays(START_TIME, daysLeft) }));
+}
+
 export const overviewSequences: Record<string, CaptureSequence> = {
   'first-use': async (app, capture) => {
     await app.openScenario('fresh-install');
@@ -61,11 +65,19 @@ export const overviewSequences: Record<string, CaptureSequence> = {
     await capture('time-to-book');
     await openCoreGauge(app);
     await capture('readiness-ready');
+    await app.pressBack();
+    await app.pressButton(app.t('coach.examDate.noDate'));
+    await pickExamDate(app, 3);
+    await capture('ready-with-date');
+    await app.page.clock.fastForward(3 * millisecondsInDay);
+    await app.scrollToText(app.t('coach.schedule.examToday'));
+    await capture('exam-today');
+    await app.page.clock.setSystemTime(START_TIME);
 
     await app.openScenario('paid-new');
     await app.pressButton(app.t('coach.examDate.noDate'));
     await capture('exam-date');
-    await app.pressButton(app.t('common.longDate', { date: addDays(START_TIME, 2) }));
+    await pickExamDate(app, 2);
     await app.scrollToText(app.t('coach.plan.title'));
     await capture('date-too-close');
     await app.page.clock.fastForward(4 * millisecondsInDay);

@@ -1,6 +1,8 @@
 export const legal = {
   disclaimer:
     'A study aid, not affiliated with EPA. Only an exam with an EPA-approved organization certifies you.',
+  shortDisclaimer:
+    'Not affiliated with EPA. Only an exam with an EPA-approved organization certifies you.',
   openEpa: "Open EPA's Section 608 site",
   sources: {
     title: 'Official sources',

@@ -21,7 +21,7 @@ export const common = {
   back: 'Atrás',
   cancel: 'Cancelar',
   close: 'Cerrar',
-  dismiss: 'Descartar',
+  dismiss: 'Cerrar aviso',
   done: 'Listo',
   loading: 'Cargando',
   locked: 'Con plan de pago',

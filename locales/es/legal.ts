@@ -1,6 +1,8 @@
 export const legal = {
   disclaimer:
-    'Es una guía de estudio sin afiliación con la EPA. Solo te certifica el examen con una organización aprobada por la EPA.',
+    'Es una guía de estudio sin afiliación con la EPA. Solo te certificas al aprobar el examen con una organización aprobada por la EPA.',
+  shortDisclaimer:
+    'Sin afiliación con la EPA. Solo te certificas al aprobar el examen con una entidad autorizada.',
   openEpa: 'Abrir el sitio de la EPA',
   sources: {
     title: 'Fuentes oficiales',

@@ -7,19 +7,19 @@ import { getMockExamId } from '../../domain/mockExam';
 import { useStudyNavigation } from '../../hooks/useStudyNavigation';
 import { useAppSelector } from '../../store/hooks';
 import { selectUnfinishedActivity } from '../../store/selectors/activity';
-import { selectIsTimeToBook } from '../../store/selectors/readiness';
-import { selectStudyPlan } from '../../store/selectors/studyPlan';
+import { selectHomePlan } from '../../store/selectors/homePlan';
+import { useMockNavigation } from '../shared/mockStart/useMockNavigation';
 import { ActionCard } from '../shared/studyPlan/ActionCard';
 import { usePlanItemDescription } from '../shared/studyPlan/usePlanItemDescription';
 
 /** Resumes the latest unfinished lesson or mock. With none, it offers the plan's first step. */
 export function ContinueCard(): ReactElement | null {
   const { t } = useTranslation();
-  const { openLesson, openMock } = useStudyNavigation();
+  const { openLesson } = useStudyNavigation();
+  const { openMock } = useMockNavigation();
   const describePlanItem = usePlanItemDescription();
   const activity = useAppSelector(selectUnfinishedActivity);
-  const [firstPlanItem] = useAppSelector(selectStudyPlan);
-  const isTimeToBook = useAppSelector(selectIsTimeToBook);
+  const { topItem } = useAppSelector(selectHomePlan);
 
   if (activity?.kind === 'mock') {
     const { attempt } = activity;
@@ -51,7 +51,5 @@ export function ContinueCard(): ReactElement | null {
       />
     );
   }
-  return firstPlanItem && !isTimeToBook ? (
-    <ActionCard {...describePlanItem(firstPlanItem)} />
-  ) : null;
+  return topItem ? <ActionCard {...describePlanItem(topItem)} /> : null;
 }

@@ -3,34 +3,22 @@ import PlayIcon from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MockRules } from './MockRules';
-import { AppText } from '../../components/AppText';
-import { ButtonRow } from '../../components/ButtonRow';
 import { ListRow } from '../../components/ListRow';
-import { Dialog } from '../../components/overlays/Dialog';
-import { PillButton } from '../../components/PillButton';
 import { AREAS, type AreaStyle, LOCKED_STYLE } from '../../consts/areas';
 import { getAccess } from '../../domain/access';
 import { isMockAvailable } from '../../domain/mockDraw';
 import { findMockAttempt, getMockSectionIds, MOCK_SECTION_SIZE } from '../../domain/mockExam';
 import { countUnanswered } from '../../domain/mockGrading';
 import type { MockExamId } from '../../domain/types/mock';
-import { useStudyNavigation } from '../../hooks/useStudyNavigation';
 import { useAppSelector } from '../../store/hooks';
 import { selectAccessContext } from '../../store/selectors/access';
 import { selectCatalog } from '../../store/selectors/base';
 import { selectVisibleActiveMocks } from '../../store/selectors/mocks';
+import { useMockNavigation } from '../shared/mockStart/useMockNavigation';
 
-type Props = {
-  examId: MockExamId;
-  isDialogOpen: boolean;
-  onDialogOpenChange: (isOpen: boolean) => void;
-};
-
-/** One exam. Tapping it opens the rules before a start, or the choice to resume or start over. */
-export function MockExamRow({ examId, isDialogOpen, onDialogOpenChange }: Props): ReactElement {
+export function MockExamRow({ examId }: { examId: MockExamId }): ReactElement {
   const { t } = useTranslation();
-  const { openMock, openNewMock } = useStudyNavigation();
+  const { openMock, openNewMock } = useMockNavigation();
   const access = useAppSelector(selectAccessContext);
   const { questions } = useAppSelector(selectCatalog);
   const attempt = findMockAttempt(useAppSelector(selectVisibleActiveMocks), examId);
@@ -66,42 +54,11 @@ export function MockExamRow({ examId, isDialogOpen, onDialogOpenChange }: Props)
     return { leading: canStart ? AREAS.mock : LOCKED_STYLE, subtitle };
   }
 
-  function closeDialogAndOpenMock(open: (examId: MockExamId) => void): void {
-    onDialogOpenChange(false);
-    open(examId);
-  }
-
-  const footer = (
-    <ButtonRow>
-      {attempt && (
-        <PillButton
-          variant="secondary"
-          title={t('mock.startOver')}
-          onPress={() => closeDialogAndOpenMock(openNewMock)}
-        />
-      )}
-      <PillButton
-        title={t(attempt ? 'common.resume' : 'mock.start')}
-        onPress={() => closeDialogAndOpenMock(openMock)}
-      />
-    </ButtonRow>
-  );
   return (
-    <>
-      <ListRow
-        title={title}
-        {...getRowProps()}
-        onPress={() => (canStart ? onDialogOpenChange(true) : openMock(examId))}
-      />
-      {isDialogOpen && (
-        <Dialog isSheet title={title} footer={footer} onClose={() => onDialogOpenChange(false)}>
-          {attempt ? (
-            <AppText>{t('mock.startOverWarning')}</AppText>
-          ) : (
-            <MockRules questionCount={total} isFreeAttempt={!access.isPaid} />
-          )}
-        </Dialog>
-      )}
-    </>
+    <ListRow
+      title={title}
+      {...getRowProps()}
+      onPress={() => (canStart ? openNewMock(examId) : openMock(examId))}
+    />
   );
 }

@@ -1,5 +1,5 @@
 import HistoryIcon from 'lucide-react-native/icons/history';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MockExamRow } from './MockExamRow';
@@ -14,7 +14,6 @@ import { RowGroup } from '../../components/RowGroup';
 import { Stack } from '../../components/Stack';
 import { StateMessage } from '../../components/StateMessage';
 import { TitledSection } from '../../components/TitledSection';
-import type { MockExamId } from '../../domain/types/mock';
 import { useLayout } from '../../hooks/useLayout';
 import type { ScreenProps } from '../../navigation/types';
 import { useAppSelector } from '../../store/hooks';
@@ -26,19 +25,12 @@ export function MockExamsScreen({ navigation }: ScreenProps<'MockExams'>): React
   const { isTwoPane } = useLayout();
   const examIds = useAppSelector(selectVisibleMockExamIds);
   const summaries = useAppSelector(selectSubmittedMocks);
-  // Held here because the rows remount when a layout change moves them to another pane.
-  const [dialogExamId, setDialogExamId] = useState<MockExamId | null>(null);
 
   const exams = (
     <TitledSection title={t('mock.chooseExam')}>
       <RowGroup>
         {examIds.map(examId => (
-          <MockExamRow
-            key={examId}
-            examId={examId}
-            isDialogOpen={examId === dialogExamId}
-            onDialogOpenChange={isOpen => setDialogExamId(isOpen ? examId : null)}
-          />
+          <MockExamRow key={examId} examId={examId} />
         ))}
       </RowGroup>
     </TitledSection>

@@ -8,6 +8,7 @@ import { TitledSection } from '../../components/TitledSection';
 import type { PassEstimate } from '../../domain/passEstimate';
 import type { SectionId } from '../../domain/types/content';
 import { useAppSelector } from '../../store/hooks';
+import { selectIsPaid } from '../../store/selectors/access';
 import { selectTarget } from '../../store/selectors/base';
 import { selectTargetEstimate } from '../../store/selectors/readiness';
 
@@ -16,6 +17,7 @@ type Props = { sectionId: SectionId; estimate: PassEstimate | null };
 /** Shows the `estimate` of `sectionId` above the estimate of the whole target. */
 export function PassEstimates({ sectionId, estimate }: Props): ReactElement {
   const { t } = useTranslation();
+  const isPaid = useAppSelector(selectIsPaid);
   const target = useAppSelector(selectTarget);
   const targetEstimate = useAppSelector(selectTargetEstimate);
 
@@ -25,7 +27,9 @@ export function PassEstimates({ sectionId, estimate }: Props): ReactElement {
         <EstimateRange
           label={t(`common.exam.${sectionId}`)}
           estimate={estimate}
-          missingText={t('coach.estimate.sectionMissing')}
+          missingText={t(
+            isPaid ? 'coach.estimate.sectionMissing' : 'coach.estimate.sectionMissingFree',
+          )}
         />
         <EstimateRange
           label={t('coach.estimate.wholeTarget', { target: t(`common.exam.${target}`) })}

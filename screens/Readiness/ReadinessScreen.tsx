@@ -53,7 +53,11 @@ export function ReadinessScreen({
   );
   const details = (
     <>
-      <ScoreBreakdown readiness={assessment.readiness} units={sectionInput.units} />
+      <ScoreBreakdown
+        sectionId={sectionId}
+        readiness={assessment.readiness}
+        units={sectionInput.units}
+      />
       {weakUnits.length > 0 && (
         <TitledSection title={t('coach.weakestUnits')}>
           <RowGroup>

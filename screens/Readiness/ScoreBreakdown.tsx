@@ -13,22 +13,26 @@ import {
   MOCK_WEIGHT,
   type Readiness,
   READY_SCORE,
-  RECENT_ANSWER_COUNT,
-  RECENT_MOCK_COUNT,
 } from '../../domain/readiness';
+import type { SectionId } from '../../domain/types/content';
+import { useAppSelector } from '../../store/hooks';
+import { selectSectionProgress } from '../../store/selectors/readiness';
 
-type Props = { readiness: Readiness; units: readonly UnitCoverage[] };
+type Props = { sectionId: SectionId; readiness: Readiness; units: readonly UnitCoverage[] };
 
-export function ScoreBreakdown({ readiness, units }: Props): ReactElement {
+export function ScoreBreakdown({ sectionId, readiness, units }: Props): ReactElement {
   const { t } = useTranslation();
+  const { recentMockScores, recentResults } = useAppSelector(selectSectionProgress)[sectionId];
   const terms = [
     {
-      label: t('coach.breakdown.mocks', { total: RECENT_MOCK_COUNT }),
+      name: 'mocks',
+      count: recentMockScores.length,
       percent: readiness.mockPercent,
       accent: 'purple',
     },
     {
-      label: t('coach.breakdown.answers', { total: RECENT_ANSWER_COUNT }),
+      name: 'answers',
+      count: recentResults.length,
       percent: readiness.accuracyPercent,
       accent: 'blue',
     },
@@ -37,11 +41,15 @@ export function ScoreBreakdown({ readiness, units }: Props): ReactElement {
   return (
     <TitledSection title={t('coach.breakdown.title')}>
       <Card>
-        {terms.map(({ label, percent, accent }) => (
+        {terms.map(({ name, count, percent, accent }) => (
           <LabelledBar
-            key={label}
-            label={label}
-            value={t('coach.breakdown.percentCorrect', { percent: Math.floor(percent) })}
+            key={name}
+            label={t(`coach.breakdown.${name}`, { count })}
+            value={
+              count === 0
+                ? t('coach.breakdown.noData')
+                : t('coach.breakdown.percentCorrect', { percent: Math.floor(percent) })
+            }
             fraction={percent / 100}
             accent={accent}
           />

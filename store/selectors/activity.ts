@@ -1,5 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 
+import { getAccess } from '../../domain/access';
 import { findByDate } from '../../domain/progress/days';
 import { getReadinessSeries } from '../../domain/readinessSeries';
 import { getCurrentStreak } from '../../domain/streak';
@@ -7,6 +8,7 @@ import type { Lesson, SectionId } from '../../domain/types/content';
 import type { MockAttempt } from '../../domain/types/mock';
 import type { DayLog, Profile } from '../../domain/types/progress';
 import type { RootState } from '../types';
+import { selectAccessContext } from './access';
 import { selectLessonProgress, selectToday, selectVisibleLessons } from './base';
 import { selectVisibleActiveMocks } from './mocks';
 
@@ -20,14 +22,14 @@ export function selectCurrentStreak(state: RootState): number {
   return getCurrentStreak(state.progress.profile, selectToday(state));
 }
 
-type UnfinishedActivity = { lastActiveAt: string } & (
+export type UnfinishedActivity = { lastActiveAt: string } & (
   { kind: 'mock'; attempt: MockAttempt } | { kind: 'lesson'; lesson: Lesson; cardIndex: number }
 );
 
-/** The most recently used unfinished lesson or mock of the visible sections. */
+/** The most recently used unfinished mock or open lesson of the visible sections. */
 export const selectUnfinishedActivity = createSelector(
-  [selectVisibleActiveMocks, selectVisibleLessons, selectLessonProgress],
-  (attempts, lessons, lessonProgress): UnfinishedActivity | undefined => {
+  [selectVisibleActiveMocks, selectVisibleLessons, selectLessonProgress, selectAccessContext],
+  (attempts, lessons, lessonProgress, access): UnfinishedActivity | undefined => {
     const activities = attempts.map((attempt): UnfinishedActivity => ({
       kind: 'mock',
       attempt,
@@ -36,6 +38,7 @@ export const selectUnfinishedActivity = createSelector(
     for (const lesson of lessons) {
       const progress = lessonProgress[lesson.id];
       if (progress?.completedAt !== null) continue;
+      if (getAccess(access, { kind: 'lesson', lesson }) === 'locked') continue;
       const { cardIndex, lastActiveAt } = progress;
       activities.push({ kind: 'lesson', lesson, cardIndex, lastActiveAt });
     }

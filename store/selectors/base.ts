@@ -12,11 +12,19 @@ export const selectSettings = (state: RootState): Settings => state.settings.val
 export const selectTarget = (state: RootState): Target => state.settings.values.target;
 export const selectLocale = (state: RootState): Locale => state.settings.values.locale;
 export const selectAppearance = (state: RootState): Appearance => state.settings.values.appearance;
+export const selectExamDate = (state: RootState): LocalDate | null =>
+  state.settings.values.examDate;
 export const selectToday = (state: RootState): LocalDate => state.device.today;
 export const selectQuestionStats = (state: RootState): QuestionStats =>
   state.progress.questionStats;
 export const selectLessonProgress = (state: RootState): Progress['lessons'] =>
   state.progress.lessons;
+
+/** Whether the exam date is today or later. */
+export function selectHasUpcomingExam(state: RootState): boolean {
+  const examDate = selectExamDate(state);
+  return examDate !== null && examDate >= selectToday(state);
+}
 
 export const selectVisibleSectionIds = createSelector([selectTarget], getVisibleSectionIds);
 

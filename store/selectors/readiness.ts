@@ -18,7 +18,8 @@ import {
 
 type AssessedSection = SectionAssessment & { sectionId: SectionId };
 
-const selectSectionProgress = (state: RootState): Progress['sections'] => state.progress.sections;
+export const selectSectionProgress = (state: RootState): Progress['sections'] =>
+  state.progress.sections;
 
 export const selectAssessedSections = createSelector(
   [selectVisibleSectionIds, selectSectionProgress, selectToday],

@@ -3,8 +3,8 @@ import { createSelector } from '@reduxjs/toolkit';
 import { selectAccessContext } from './access';
 import {
   selectCatalog,
+  selectExamDate,
   selectLessonProgress,
-  selectSettings,
   selectToday,
   selectVisibleLessons,
 } from './base';
@@ -14,8 +14,13 @@ import { selectAssessedSections, selectUnitCoverage } from './readiness';
 import { sumValues } from '../../domain/collections';
 import { type LocalDate, toLocalDate } from '../../domain/localDate';
 import { findMockAttempt } from '../../domain/mockExam';
-import { buildStudyPlan, type SectionPlanInput, type StudyPlanInput } from '../../domain/studyPlan';
-import { calculateStudySchedule } from '../../domain/studySchedule';
+import {
+  buildStudyPlan,
+  getUnreadySections,
+  type SectionPlanInput,
+  type StudyPlanInput,
+} from '../../domain/studyPlan';
+import { calculateStudySchedule, type RemainingWork } from '../../domain/studySchedule';
 
 function isOnDate(time: string | null | undefined, date: LocalDate): boolean {
   return typeof time === 'string' && toLocalDate(Date.parse(time)) === date;
@@ -54,26 +59,37 @@ const selectLessonsCompletedToday = createSelector(
     lessons.filter(lesson => isOnDate(lessonProgress[lesson.id]?.completedAt, today)).length,
 );
 
-export const selectStudySchedule = createSelector(
+const selectRemainingWork = createSelector(
   [
     selectSectionPlanInputs,
     selectAssessedSections,
     selectLessonsCompletedToday,
-    selectSettings,
-    selectToday,
+    selectReviewQueue,
+    selectWeakSpots,
   ],
-  (sectionInputs, sections, lessonsCompletedToday, { examDate }, today) => {
-    const units = sectionInputs.flatMap(input => input.units);
-    const unreadySections = sections.filter(section => section.advice !== 'book');
-    return calculateStudySchedule(today, examDate, {
-      lessonCount: sumValues(sectionInputs.map(input => input.unfinishedLessons.length)),
+  (sectionInputs, sections, lessonsCompletedToday, { dueQuestions }, weakSpots): RemainingWork => {
+    const unreadyInputs = getUnreadySections(sectionInputs);
+    const units = unreadyInputs.flatMap(input => input.units);
+    const queuedQuestions = [...dueQuestions, ...weakSpots].filter(question =>
+      unreadyInputs.some(input => input.sectionId === question.sectionId),
+    );
+    return {
+      lessonCount: sumValues(unreadyInputs.map(input => input.unfinishedLessons.length)),
       lessonsCompletedToday,
       unseenQuestionCount: sumValues(units.map(unit => unit.questionCount - unit.seenCount)),
+      queuedQuestionCount: queuedQuestions.length,
       mockCount: sumValues(
-        unreadySections.map(({ readiness }) => Math.max(1, readiness.missingMockCount)),
+        getUnreadySections(sections).map(({ readiness }) =>
+          Math.max(1, readiness.missingMockCount),
+        ),
       ),
-    });
+    };
   },
+);
+
+export const selectStudySchedule = createSelector(
+  [selectToday, selectExamDate, selectRemainingWork],
+  calculateStudySchedule,
 );
 
 export const selectStudyPlanInput = createSelector(

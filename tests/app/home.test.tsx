@@ -1,4 +1,4 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 
 import {
   answerQuestions,
@@ -41,12 +41,12 @@ describe('the day', () => {
 
 it('shows the disclaimer until it is dismissed, and not after a relaunch', async () => {
   const services = await launchApp({ settings: { disclaimerSeen: false } });
-  expect(screen.getByText(/not affiliated with EPA/)).toBeOnTheScreen();
+  expect(screen.getByText(/Not affiliated with EPA/)).toBeOnTheScreen();
 
   await pressButton('Dismiss');
   await relaunchApp(services);
 
-  expect(screen.queryByText(/not affiliated with EPA/)).toBeNull();
+  expect(screen.queryByText(/Not affiliated with EPA/)).toBeNull();
 });
 
 it('opens a tab from its tile each time', async () => {
@@ -92,7 +92,7 @@ describe('the study plan', () => {
   it('opens the next lesson in one tap when there is no exam date', async () => {
     await launchPaidApp();
 
-    await fireEvent.press(getPlanItems()[0]!);
+    await pressButton(/Next lesson/);
 
     expect(queryHeading('Lesson core-alpha 1')).toBeOnTheScreen();
   });
@@ -100,14 +100,15 @@ describe('the study plan', () => {
   it('leads with an open lesson on the free tier and ends with the unlock', async () => {
     await launchApp({ events: [buildLessonCompletedEvent({ lessonId: 'core-alpha-l1' })] });
 
-    expect(getPlanItems()[0]).toHaveTextContent(/^Lesson core-beta 1/);
+    expect(queryButton(/Next lesson/)).toHaveTextContent(/^Lesson core-beta 1/);
     expect(getPlanItems().at(-1)).toHaveTextContent(/^Unlock everything/);
   });
 
   it('leads with the due reviews', async () => {
     await launchPaidApp({ events: buildAnswers(3, { daysAgo: 30 }) });
 
-    expect(getPlanItems()[0]).toHaveTextContent(/^Review 3 questions/);
+    const [firstStep] = screen.getAllByRole('button', { name: /still due|Next lesson/ });
+    expect(firstStep).toHaveTextContent(/^Review 3 questions/);
   });
 
   it('opens practice in the weakest unit', async () => {
@@ -123,17 +124,18 @@ describe('the study plan', () => {
     await launchPaidApp({ settings: { examDate: '2027-03-13' } });
 
     await pressButton(/^Core mock/);
+    await pressButton('Start mock');
 
     expect(screen.getByText('Question 1 of 25')).toBeOnTheScreen();
   });
 
   it('plans more lessons a day after missed days', async () => {
     await launchPaidApp({ settings: { examDate: '2027-03-31' } });
-    expect(getPlanItems()[0]).toHaveTextContent(/ 1 for today/);
+    expect(queryButton(/Next lesson/)).toHaveTextContent(/ 1 for today/);
 
     await returnAfterDays(15);
 
-    expect(getPlanItems()[0]).toHaveTextContent(/ [2-9] for today/);
+    expect(queryButton(/Next lesson/)).toHaveTextContent(/ [2-9] for today/);
   });
 });
 
@@ -169,7 +171,7 @@ describe('the exam date', () => {
   });
 
   it.each([
-    ['2027-03-31', 'Exam in 21 days', /minutes a day covers everything/],
+    ['2027-03-31', 'Exam in 21 days', /minutes a day covers what you still need/],
     ['2027-03-11', 'Exam in 1 day', /^Your exam date is too close/],
     ['2027-03-10', 'Exam today', /^Your exam is today/],
     ['2027-03-09', 'Set a new date', /^Your exam date has passed/],

@@ -11,8 +11,9 @@ import {
   queryHeading,
 } from '../support/actions';
 import { rotateToLandscape } from '../support/device';
+import { getDateAt } from '../support/domainBuilders';
 import { buildAnswer, buildAnswers, buildSubmittedMock } from '../support/fixtureHistory';
-import { launchPaidApp } from '../support/launchApp';
+import { launchApp, launchPaidApp } from '../support/launchApp';
 
 /** One Core mock per entry of `correctCounts`, three days apart and ending today. */
 function buildCoreMocks(...correctCounts: number[]) {
@@ -104,6 +105,40 @@ describe('readiness', () => {
     expect(screen.getByText(expectedAdvice)).toBeOnTheScreen();
   });
 
+  it.each([[[20, 19]], [[20, 20]], [[25, 25, 17]]])(
+    'after mocks of %j advises on the exam, not on booking, once a date is set',
+    async scores => {
+      await launchPaidApp({
+        settings: { examDate: getDateAt(0) },
+        events: buildCoreMocks(...scores),
+      });
+
+      await pressButton(/^Readiness in Core/);
+
+      expect(screen.getByText(/before your exam/i)).not.toHaveTextContent(/book/);
+    },
+  );
+
+  it.each([
+    [[], /^Too few recent answers.*need a paid plan/],
+    [[25], /^Only your first Core mock is free/],
+    [[25, 25, 17], /^Only your first Core mock is free/],
+    [[20, 19], /^Only 15 Core questions are free/],
+    [[20, 20], /^Only 15 Core questions are free/],
+  ])('after mocks of %j says what the free tier locks', async (scores, expectedNote) => {
+    await launchApp({ events: buildCoreMocks(...scores) });
+
+    await pressButton(/^Readiness in Core/);
+
+    expect(screen.getByText(expectedNote)).toBeOnTheScreen();
+  });
+
+  it('mentions no lock on the paid tier', async () => {
+    await openCoreReadiness(buildCoreMocks(25));
+
+    expect(screen.queryByText(/paid plan/)).toBeNull();
+  });
+
   it('counts a Universal mock once for each section', async () => {
     const events = [3, 0].flatMap(daysAgo =>
       buildSubmittedMock('universal', [20, 20, 20, 20], daysAgo),
@@ -117,11 +152,24 @@ describe('readiness', () => {
   it('breaks the score down into mocks and recent answers', async () => {
     await openCoreReadiness([...buildCoreMocks(10), ...buildAnswers(5)]);
 
-    expect(screen.getByText('Last 3 mocks').parent).toHaveTextContent(/40% correct/);
-    expect(screen.getByText('Last 100 answers').parent).toHaveTextContent(/50% correct/);
+    expect(screen.getByText('Last mock').parent).toHaveTextContent(/40% correct/);
+    expect(screen.getByText('Last 30 answers').parent).toHaveTextContent(/50% correct/);
     expect(
       screen.getByRole('img', { name: /^Readiness in Core: .*, 44 of 100/ }),
     ).toBeOnTheScreen();
+  });
+
+  it.each(['Mocks', 'Answers'])('shows no percentage for %s without data', async label => {
+    await openCoreReadiness([]);
+
+    expect(screen.getByText(label).parent).toHaveTextContent(/None yet$/);
+  });
+
+  it('counts at most 3 mocks and 100 answers in the breakdown', async () => {
+    await openCoreReadiness(buildCoreMocks(20, 20, 20, 20, 20));
+
+    expect(screen.getByText('Last 3 mocks')).toBeOnTheScreen();
+    expect(screen.getByText('Last 100 answers')).toBeOnTheScreen();
   });
 
   it('gives the estimate in words and as a range, and calls it an estimate', async () => {
@@ -148,6 +196,7 @@ describe('readiness', () => {
     await openCoreReadiness(buildCoreMocks(25));
 
     await pressButton(/^Core mock/);
+    await pressButton('Start mock');
 
     expect(screen.getByText('Question 1 of 25')).toBeOnTheScreen();
   });
@@ -161,6 +210,19 @@ describe('the booking card', () => {
 
   it('appears once every section of the target is ready', async () => {
     await launchPaidApp({ settings, events });
+
+    expect(queryBookingCard()).toBeOnTheScreen();
+  });
+
+  it.each([0, 3])('does not advise booking with the exam in %i days', async daysLeft => {
+    await launchPaidApp({ settings: { ...settings, examDate: getDateAt(daysLeft) }, events });
+
+    expect(queryHeading('You look ready for your exam')).toBeOnTheScreen();
+    expect(queryButton('Find a test provider')).toBeNull();
+  });
+
+  it('advises booking again once the exam date has passed', async () => {
+    await launchPaidApp({ settings: { ...settings, examDate: getDateAt(-1) }, events });
 
     expect(queryBookingCard()).toBeOnTheScreen();
   });

@@ -10,29 +10,34 @@ import { Row } from '../../../components/Stack';
 import { spacing } from '../../../consts/layout';
 import { EPA_CERTIFYING_ORGANIZATIONS_URL } from '../../../consts/links';
 import { usePalette } from '../../../hooks/usePalette';
+import { useAppSelector } from '../../../store/hooks';
+import { selectHasUpcomingExam } from '../../../store/selectors/base';
 import { LinkButton } from '../LinkButton';
 
 export function BookingCard(): ReactElement {
   const { t } = useTranslation();
   const { primary } = usePalette();
+  const hasUpcomingExam = useAppSelector(selectHasUpcomingExam);
   return (
     <Card style={[styles.card, { borderColor: primary }]}>
       <Row gap="md">
         <IconDisc icon={CalendarCheckIcon} accent="green" />
         <View style={styles.text}>
           <AppText role="heading" variant="heading">
-            {t('coach.booking.title')}
+            {t(hasUpcomingExam ? 'coach.booking.titleWithDate' : 'coach.booking.title')}
           </AppText>
           <AppText variant="caption" tone="secondary">
             {t('coach.booking.message')}
           </AppText>
         </View>
       </Row>
-      <LinkButton
-        variant="primary"
-        title={t('coach.booking.findProvider')}
-        url={EPA_CERTIFYING_ORGANIZATIONS_URL}
-      />
+      {!hasUpcomingExam && (
+        <LinkButton
+          variant="primary"
+          title={t('coach.booking.findProvider')}
+          url={EPA_CERTIFYING_ORGANIZATIONS_URL}
+        />
+      )}
     </Card>
   );
 }

@@ -15,9 +15,15 @@ import { useAppSelector } from '../../../store/hooks';
 import { selectAssessedSections } from '../../../store/selectors/readiness';
 
 const MAX_GAUGE_WIDTH = 132;
+const MAX_COMPACT_GAUGE_WIDTH = 96;
 const MAX_PANE_GAUGE_WIDTH = 190;
 
-export function ReadinessCard(): ReactElement {
+type Props = {
+  /** Draws smaller gauges on a phone. */
+  isCompact?: boolean;
+};
+
+export function ReadinessCard({ isCompact }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { isLargeWindow, hasLargeText } = useLayout();
@@ -25,8 +31,9 @@ export function ReadinessCard(): ReactElement {
 
   const columnCount = isLargeWindow || hasLargeText ? 2 : sections.length;
   const columnWidth = (usePaneWidth() - 2 * spacing.sm) / columnCount;
+  const maxPhoneWidth = isCompact ? MAX_COMPACT_GAUGE_WIDTH : MAX_GAUGE_WIDTH;
   const gaugeWidth = Math.min(
-    isLargeWindow ? MAX_PANE_GAUGE_WIDTH : MAX_GAUGE_WIDTH,
+    isLargeWindow ? MAX_PANE_GAUGE_WIDTH : maxPhoneWidth,
     columnWidth - 6,
   );
 

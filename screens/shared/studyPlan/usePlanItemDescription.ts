@@ -9,12 +9,14 @@ import type { PlanItem } from '../../../domain/studyPlan';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useStudyNavigation } from '../../../hooks/useStudyNavigation';
 import { useUnitTitle } from '../../../hooks/useUnitTitle';
+import { useMockNavigation } from '../mockStart/useMockNavigation';
 
 /** Returns a function that maps a PlanItem to its text, icon and press handler. */
 export function usePlanItemDescription(): (item: PlanItem) => ActionDescription {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { openLesson, openPractice, openMock } = useStudyNavigation();
+  const { openLesson, openPractice } = useStudyNavigation();
+  const { openMock } = useMockNavigation();
   const getUnitTitle = useUnitTitle();
 
   return item => {
@@ -23,7 +25,7 @@ export function usePlanItemDescription(): (item: PlanItem) => ActionDescription 
         return {
           leading: AREAS.review,
           title: t('coach.plan.review', { count: Math.min(item.questionCount, ROUND_SIZE) }),
-          subtitle: t('coach.plan.reviewHint'),
+          subtitle: t('coach.plan.reviewHint', { count: item.questionCount }),
           onPress: () => navigation.navigate('Review'),
         };
       case 'weakSpots':
@@ -37,19 +39,19 @@ export function usePlanItemDescription(): (item: PlanItem) => ActionDescription 
         return {
           leading: AREAS.learn,
           title: item.lesson.title,
-          subtitle: t('coach.plan.lesson', { count: item.lessonsLeftToday }),
+          subtitle:
+            item.lessonsLeftToday === null
+              ? t('coach.plan.nextLesson')
+              : t('coach.plan.lesson', { count: item.lessonsLeftToday }),
           onPress: () => openLesson({ lessonId: item.lesson.id }),
         };
       case 'practice': {
-        const { unit, accuracyPercent: percent } = item;
+        const { unit, reason, accuracyPercent: percent } = item;
         const section = t(`common.exam.${unit.sectionId}`);
         return {
           leading: AREAS.practice,
           title: t('coach.plan.practice', { topic: getUnitTitle(unit.id) }),
-          subtitle:
-            percent === null
-              ? t('coach.plan.practiceNew', { section })
-              : t('coach.plan.practiceWeakest', { section, percent }),
+          subtitle: t(`coach.plan.practiceHint.${reason}`, { section, percent }),
           onPress: () => openPractice(createUnitFilter(unit)),
         };
       }

@@ -4,11 +4,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ListRow } from '../../components/ListRow';
-import { Notice } from '../../components/Notice';
-import { AREAS } from '../../consts/areas';
-import { MOCK_SECTION_SIZE } from '../../domain/mockExam';
-import { MOCK_PASS_COUNT } from '../../domain/mockGrading';
+import { ListRow } from '../../../components/ListRow';
+import { Notice } from '../../../components/Notice';
+import { AREAS } from '../../../consts/areas';
+import { MOCK_SECTION_SIZE } from '../../../domain/mockExam';
+import { MOCK_PASS_COUNT } from '../../../domain/mockGrading';
 
 type Props = { questionCount: number; isFreeAttempt: boolean };
 
