@@ -34,6 +34,8 @@ describe('findUsedTerms', () => {
 describe('filterTerms', () => {
   it.each([
     ['RECUPERACION', 'Recover'],
+    ['what is a filter drier', 'Filter-drier'],
+    ['recuperaciones', 'Recover'],
     ['filter dr', 'Filter-drier'],
   ])('matches %j to %s', (query, expectedId) => {
     expect(filterTerms(terms, query).map(({ id }) => id)).toEqual([expectedId]);

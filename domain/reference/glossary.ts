@@ -1,6 +1,10 @@
+import { extractKeywords, listSingulars, listSynonyms } from './searchKeywords';
 import { tokenizeQuery } from './searchTokens';
 import type { GlossaryTerm } from './types';
 import { groupItems } from '../collections';
+
+/** A shorter singular, such as "ga" for "gas", is a substring of unrelated terms. */
+const MIN_SINGULAR_LENGTH = 4;
 
 type Spelling = { words: string[]; term: GlossaryTerm };
 
@@ -60,11 +64,17 @@ export function findUsedTerms(index: GlossaryIndex, text: string): GlossaryTerm[
   );
 }
 
-/** Returns the terms with an English or Spanish spelling that contains `query`. */
+/** Returns the terms with an English or Spanish spelling that contains each keyword of `query`. */
 export function filterTerms(terms: readonly GlossaryTerm[], query: string): GlossaryTerm[] {
-  const normalizeText = (text: string): string => tokenizeQuery(text).join('');
-  const normalizedQuery = normalizeText(query);
-  return terms.filter(({ term, aliases }) =>
-    [term.en, term.es, ...aliases].some(text => normalizeText(text).includes(normalizedQuery)),
+  const formsByKeyword = extractKeywords(query).map(keyword =>
+    [
+      keyword,
+      ...listSingulars(keyword).filter(({ length }) => length >= MIN_SINGULAR_LENGTH),
+    ].flatMap(word => [word, ...listSynonyms(word)]),
   );
+  function containsKeywords(spelling: string): boolean {
+    const normalizedSpelling = tokenizeQuery(spelling).join('');
+    return formsByKeyword.every(forms => forms.some(form => normalizedSpelling.includes(form)));
+  }
+  return terms.filter(({ term, aliases }) => [term.en, term.es, ...aliases].some(containsKeywords));
 }

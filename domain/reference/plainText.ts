@@ -6,6 +6,10 @@ export function terminateSentence(text: string): string {
   return /[.?!:]"?$/.test(text) ? text : `${text}.`;
 }
 
+export function removeListNumber(passage: string): string {
+  return passage.replace(/^\d+\. /, '');
+}
+
 function splitCells(row: string): string[] {
   return row
     .split('|')

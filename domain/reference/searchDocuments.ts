@@ -1,21 +1,40 @@
 import { extractPassages } from './plainText';
-import type { GlossaryTerm, KeyNumber, LocalizedText, RuleChange } from './types';
+import type { GlossaryTerm, KeyNumber, LocalizedText, Refrigerant, RuleChange } from './types';
 import { type AccessContext, getAccess } from '../access';
-import type { Lesson, Question } from '../types/content';
+import type { Lesson, Question, SectionId } from '../types/content';
 
 export type SearchItem =
   | { kind: 'term'; term: GlossaryTerm }
   | { kind: 'lesson'; lesson: Lesson }
   | { kind: 'keyNumber'; keyNumber: KeyNumber }
   | { kind: 'ruleChange'; ruleChange: RuleChange }
+  | { kind: 'refrigerant'; refrigerant: Refrigerant }
   | { kind: 'question'; question: Question };
 
 type IndexedFields = { id: string; title: string; body: string };
 
 export type SearchDocument = IndexedFields & { item: SearchItem; isLocked: boolean };
 
-function joinLanguages(...texts: LocalizedText[]): string {
-  return texts.flatMap(({ en, es }) => [en, es]).join(' ');
+const SECTION_NAMES: Record<SectionId, LocalizedText> = {
+  core: { en: 'Core', es: 'Core' },
+  t1: { en: 'Type I', es: 'Tipo I' },
+  t2: { en: 'Type II', es: 'Tipo II' },
+  t3: { en: 'Type III', es: 'Tipo III' },
+};
+
+/** The same on every card, so that "r22 gwp" finds a locked one and discloses no value. */
+const REFRIGERANT_LABELS: LocalizedText = {
+  en: 'refrigerant safety class ODP GWP pressure oil',
+  es: 'refrigerante clase seguridad presión aceite',
+};
+
+/** Omits an appendix and a test topic, whose names can disclose an answer. */
+function extractCitedSection(citation: string): string {
+  return /^\d[^,(]+(, Subpart \w)?/.exec(citation)?.[0] ?? '';
+}
+
+function joinLanguages(...texts: (LocalizedText | undefined)[]): string {
+  return texts.flatMap(text => (text ? [text.en, text.es] : [])).join(' ');
 }
 
 function isItemLocked(item: SearchItem, access: AccessContext): boolean {
@@ -37,18 +56,27 @@ function extractFields(item: SearchItem): IndexedFields & { answer?: string } {
       return { id, title, body: cards.flatMap(extractPassages).join(' ') };
     }
     case 'keyNumber': {
-      const { id, label, group, value } = item.keyNumber;
+      const { id, sectionId, label, group, value, citation } = item.keyNumber;
       const title = joinLanguages(label);
-      return { id, title, body: joinLanguages(group), answer: joinLanguages(value) };
+      const body = `${joinLanguages(SECTION_NAMES[sectionId], group)} ${extractCitedSection(citation)}`;
+      return { id, title, body, answer: joinLanguages(value) };
     }
     case 'ruleChange': {
-      const { id, topic, oldClaim, currentRule } = item.ruleChange;
+      const { id, topic, oldClaim, currentRule, citation } = item.ruleChange;
       const title = joinLanguages(topic);
-      return { id, title, body: '', answer: joinLanguages(oldClaim, currentRule) };
+      const body = extractCitedSection(citation);
+      return { id, title, body, answer: joinLanguages(oldClaim, currentRule) };
+    }
+    case 'refrigerant': {
+      const { id, commonName, family, safetyClass, odp, gwp, oil, status } = item.refrigerant;
+      const title = `${id} ${joinLanguages(commonName)}`;
+      const families = family === 'hfcHfoBlend' ? 'hfc hfo' : family;
+      const answer = [families, safetyClass, odp, gwp, joinLanguages(oil, status)].join(' ');
+      return { id, title, body: joinLanguages(REFRIGERANT_LABELS), answer };
     }
     case 'question': {
-      const { id, stem, explanation } = item.question;
-      return { id, title: stem, body: '', answer: explanation };
+      const { id, stem, explanation, citation } = item.question;
+      return { id, title: stem, body: extractCitedSection(citation), answer: explanation };
     }
   }
 }

@@ -6,14 +6,14 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { PillLink } from '../../components/PillLink';
-import { Row, Stack } from '../../components/Stack';
-import { type Stat, StatRow } from '../../components/StatRow';
+import { Row } from '../../components/Stack';
 import { StatusPill } from '../../components/StatusPill';
 import type { AccentName } from '../../consts/palette';
 import type { Refrigerant } from '../../domain/reference/types';
 import { useAppSelector } from '../../store/hooks';
 import { selectLocale } from '../../store/selectors/base';
 import { CitationLink } from '../shared/CitationLink';
+import { RefrigerantProperties } from '../shared/reference/RefrigerantProperties';
 
 const FAMILY_ACCENTS: Record<Refrigerant['family'], AccentName> = {
   cfc: 'rose',
@@ -26,31 +26,11 @@ const FAMILY_ACCENTS: Record<Refrigerant['family'], AccentName> = {
   inorganic: 'purple',
 };
 
-type PropertyName = 'safetyClass' | 'odp' | 'gwp' | 'pressureClass' | 'oil' | 'status';
-
 export function RefrigerantCard({ refrigerant }: { refrigerant: Refrigerant }): ReactElement {
-  const { id, commonName, family, safetyClass, odp, gwp, pressureClass, oil, status } = refrigerant;
+  const { id, commonName, family } = refrigerant;
   const { t } = useTranslation();
   const locale = useAppSelector(selectLocale);
   const [areSourcesShown, setAreSourcesShown] = useRecyclingState(false, [id]);
-
-  function describeProperty(name: PropertyName, value: string | undefined): Stat[] {
-    return value === undefined ? [] : [{ label: t(`reference.refrigerants.${name}`), value }];
-  }
-
-  const stats = [
-    ...describeProperty('safetyClass', safetyClass),
-    ...describeProperty('odp', odp?.toString()),
-    ...describeProperty('gwp', gwp?.toLocaleString('en-US')),
-  ];
-  const details = [
-    ...describeProperty(
-      'pressureClass',
-      pressureClass && t(`reference.refrigerants.pressure.${pressureClass}`),
-    ),
-    ...describeProperty('oil', oil?.[locale]),
-    ...describeProperty('status', status?.[locale]),
-  ];
 
   return (
     <Card>
@@ -63,15 +43,7 @@ export function RefrigerantCard({ refrigerant }: { refrigerant: Refrigerant }): 
           accent={FAMILY_ACCENTS[family]}
         />
       </Row>
-      {stats.length > 0 && <StatRow stats={stats} />}
-      <Stack gap="xs">
-        {details.map(({ label, value }) => (
-          <AppText key={label}>
-            <AppText variant="bodyStrong">{t('reference.refrigerants.label', { label })}</AppText>
-            {value}
-          </AppText>
-        ))}
-      </Stack>
+      <RefrigerantProperties refrigerant={refrigerant} />
       <Row wrap>
         {areSourcesShown ? (
           refrigerant.citations.map(citation => <CitationLink key={citation} citation={citation} />)

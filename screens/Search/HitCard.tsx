@@ -24,10 +24,11 @@ const KIND_STYLES: Record<SearchItem['kind'], AreaStyle> = {
   lesson: AREAS.learn,
   keyNumber: REFERENCE_PAGE_STYLES.keyNumbers,
   ruleChange: REFERENCE_PAGE_STYLES.ruleChanges,
+  refrigerant: REFERENCE_PAGE_STYLES.refrigerants,
   question: AREAS.practice,
 };
 
-function useItemHeading(item: SearchItem): { title: string; topic?: string } {
+function useHitHeading({ item, isLocked }: SearchHit): { title: string; topic?: string } {
   const { t } = useTranslation();
   const locale = useAppSelector(selectLocale);
   const getUnitTitle = useUnitTitle();
@@ -46,6 +47,11 @@ function useItemHeading(item: SearchItem): { title: string; topic?: string } {
     }
     case 'ruleChange':
       return { title: item.ruleChange.topic[locale] };
+    case 'refrigerant': {
+      const { id, commonName, family } = item.refrigerant;
+      const title = commonName ? t('common.pair', { first: id, second: commonName[locale] }) : id;
+      return { title, topic: isLocked ? undefined : t(`reference.refrigerants.family.${family}`) };
+    }
     case 'question':
       return { title: item.question.stem, topic: getUnitTitle(item.question.topic) };
   }
@@ -55,7 +61,7 @@ type Props = { hit: SearchHit; onPress?: () => void };
 
 export function HitCard({ hit, onPress }: Props): ReactElement {
   const { t } = useTranslation();
-  const { title, topic } = useItemHeading(hit.item);
+  const { title, topic } = useHitHeading(hit);
   const { icon, accent } = KIND_STYLES[hit.item.kind];
   const kind = t(`reference.search.kind.${hit.item.kind}`);
 

@@ -3,16 +3,17 @@ import type { ReactElement } from 'react';
 import type { SearchHit } from './searchIndex';
 import { AppText } from '../../components/AppText';
 import { parseLessonCard } from '../../domain/lessonCards';
-import { extractPassages } from '../../domain/reference/plainText';
+import { extractPassages, removeListNumber } from '../../domain/reference/plainText';
 import { findBestPassage } from '../../domain/reference/searchTokens';
 import { useAppSelector } from '../../store/hooks';
 import { selectLocale } from '../../store/selectors/base';
 import { KeyNumberValue } from '../shared/reference/KeyNumberValue';
+import { RefrigerantProperties } from '../shared/reference/RefrigerantProperties';
 import { RuleComparison } from '../shared/reference/RuleComparison';
 
 function extractBodyPassages(markdown: string): string[] {
   const { leadingText, trailingText } = parseLessonCard(markdown);
-  return [leadingText, trailingText].flatMap(extractPassages);
+  return [leadingText, trailingText].flatMap(extractPassages).map(removeListNumber);
 }
 
 function Snippet({ text }: { text: string | undefined }): ReactElement | null {
@@ -38,6 +39,8 @@ export function HitDetail({ hit: { item, tokens } }: { hit: SearchHit }): ReactE
       return <KeyNumberValue keyNumber={item.keyNumber} />;
     case 'ruleChange':
       return <RuleComparison ruleChange={item.ruleChange} />;
+    case 'refrigerant':
+      return <RefrigerantProperties refrigerant={item.refrigerant} />;
     case 'question':
       return null;
   }

@@ -12,7 +12,15 @@ import { StateMessage } from '../../components/StateMessage';
 import { groupItems } from '../../domain/collections';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 
-const FILTERS = ['all', 'lesson', 'question', 'term', 'keyNumber', 'ruleChange'] as const;
+const FILTERS = [
+  'all',
+  'lesson',
+  'question',
+  'term',
+  'keyNumber',
+  'ruleChange',
+  'refrigerant',
+] as const;
 type Filter = (typeof FILTERS)[number];
 
 type Props = { index: SearchIndex; query: string };
@@ -24,7 +32,8 @@ export const SearchResults = memo(function SearchResults({ index, query }: Props
   const allHits = findHits(index, query);
   const hitsByFilter = groupItems(allHits, (hit): Filter => hit.item.kind).set('all', allHits);
   const hits = hitsByFilter.get(selectedFilter) ?? allHits;
-  const countText = t('reference.search.resultCount', { count: hits.length });
+  const countKey = hits[0]?.isPartial ? 'partialResultCount' : 'resultCount';
+  const countText = t(`reference.search.${countKey}`, { count: hits.length });
   useAnnouncement(countText);
 
   if (hits.length === 0) {

@@ -1,16 +1,18 @@
-import MiniSearch, { type Query } from 'minisearch';
+import MiniSearch, { type SearchResult } from 'minisearch';
 
+import { hasToken, searchKeyword } from './keywordQueries';
+import { groupItems, sumValues } from '../../domain/collections';
 import type { SearchDocument, SearchItem } from '../../domain/reference/searchDocuments';
 import {
-  listTranspositions,
-  tokenizeDocument,
-  tokenizeQuery,
-} from '../../domain/reference/searchTokens';
+  extractKeywords,
+  joinCompounds,
+  listSingulars,
+} from '../../domain/reference/searchKeywords';
+import { tokenizeDocument } from '../../domain/reference/searchTokens';
 
-const DOCUMENTS_PER_STEP = 5;
+const CHARACTERS_PER_STEP = 2500;
 
-const MIN_FUZZY_LENGTH = 4;
-const MAX_EDITS_PER_CHARACTER = 0.25;
+const MIN_PARTIAL_MATCH_COUNT = 2;
 
 const TITLE_BOOST = 3;
 const LOCKED_BOOST = 0.4;
@@ -20,7 +22,13 @@ const KIND_BOOSTS: Record<SearchItem['kind'], number> = {
   lesson: 2,
   keyNumber: 1,
   ruleChange: 1,
+  refrigerant: 2,
   question: 0.4,
+};
+
+type StoredFields = Pick<SearchDocument, 'item' | 'isLocked'> & {
+  /** The keywords of each name of a term or a refrigerant. */
+  names: string[][];
 };
 
 export type SearchIndex = MiniSearch<SearchDocument>;
@@ -28,63 +36,104 @@ export type SearchIndex = MiniSearch<SearchDocument>;
 export type SearchHit = Pick<SearchDocument, 'id' | 'item' | 'isLocked'> & {
   /** The document's tokens that the query matched. */
   tokens: string[];
+  /** The document lacks at least one keyword of the query. */
+  isPartial: boolean;
 };
 
+type RankedHit = SearchHit & { isNamed: boolean; score: number };
+
 /** Indexes in short steps, so that the screen's transition and typing stay smooth meanwhile. */
-export async function buildSearchIndex(documents: readonly SearchDocument[]): Promise<SearchIndex> {
+export async function buildSearchIndex(documents: Iterable<SearchDocument>): Promise<SearchIndex> {
   const index = new MiniSearch<SearchDocument>({
     fields: ['title', 'body'],
-    storeFields: ['item', 'isLocked'],
+    storeFields: ['item', 'isLocked', 'names'],
+    extractField: (document, field) =>
+      field === 'names'
+        ? listNames(document.item).map(extractKeywords)
+        : document[field as keyof SearchDocument],
     tokenize: tokenizeDocument,
     searchOptions: {
-      tokenize: tokenizeQuery,
+      tokenize: keyword => [keyword],
       boost: { title: TITLE_BOOST },
       boostDocument: (_id, _token, storedFields) => {
-        const { item, isLocked } = storedFields as SearchDocument;
+        const { item, isLocked } = storedFields as StoredFields;
         return KIND_BOOSTS[item.kind] * (isLocked ? LOCKED_BOOST : 1);
       },
     },
   });
-  await index.addAllAsync(documents, { chunkSize: DOCUMENTS_PER_STEP });
+  // `addAllAsync` counts documents, and a lesson takes many times longer than a question.
+  let characterCount = 0;
+  for (const document of documents) {
+    index.add(document);
+    characterCount += document.title.length + document.body.length;
+    if (characterCount >= CHARACTERS_PER_STEP) {
+      characterCount = 0;
+      await new Promise<void>(resolve => setTimeout(resolve, 0));
+    }
+  }
   return index;
 }
 
-/** Returns the queries to try for `token`, from the strictest to the most tolerant. */
-function listTokenQueries(token: string): Query[] {
-  // As a prefix, one character matches most documents.
-  if (token.length === 1) return [token];
-  const prefixQuery = { queries: [token], prefix: true };
-  // "r22" is not a misspelling of "r32", and "r12" must not find "r123".
-  if (/\d/.test(token) || token.length < MIN_FUZZY_LENGTH) return [token, prefixQuery];
-  // Levenshtein distance counts a transposition as two edits, but it is a single typo.
-  const singleTypoQuery: Query = {
-    combineWith: 'OR',
-    queries: [{ queries: [token], fuzzy: 1 }, ...listTranspositions(token)],
+function listNames(item: SearchItem): string[] {
+  if (item.kind === 'refrigerant') return [item.refrigerant.id, item.refrigerant.id.slice(2)];
+  // A term can carry a synonym in parentheses.
+  return item.kind === 'term' ? Object.values(item.term.term).flatMap(name => name.split('(')) : [];
+}
+
+function isNamedByKeywords({ names }: StoredFields, keywords: string[]): boolean {
+  return names.some(
+    name =>
+      name.length === keywords.length &&
+      keywords.every(keyword =>
+        [keyword, ...listSingulars(keyword)].some(form => name.includes(form)),
+      ),
+  );
+}
+
+/** Combines the `results` of one document, one for each keyword that it matches. */
+function buildHit(results: SearchResult[], keywords: string[]): RankedHit {
+  const document = results[0] as SearchResult & StoredFields;
+  return {
+    id: document.id,
+    item: document.item,
+    isLocked: document.isLocked,
+    tokens: results.flatMap(result => result.terms),
+    isPartial: results.length < keywords.length,
+    isNamed: isNamedByKeywords(document, keywords),
+    // MiniSearch multiplies a score by the number of forms matched, which favors long documents.
+    score: sumValues(results.map(result => result.score / result.queryTerms.length)),
   };
-  return [prefixQuery, singleTypoQuery, { queries: [token], fuzzy: MAX_EDITS_PER_CHARACTER }];
 }
 
-function isExactTerm(item: SearchItem, tokens: string[]): boolean {
-  const names = item.kind === 'term' ? Object.values(item.term.term) : [];
-  // A name can carry a synonym in parentheses.
-  return names
-    .flatMap(name => name.split('('))
-    .some(name => tokenizeQuery(name).join() === tokens.join());
-}
-
-/** Returns the documents that match every token of `query`, best first. */
-export function findHits(index: SearchIndex, query: string): SearchHit[] {
-  const tokens = tokenizeQuery(query);
-  const queries = tokens.flatMap(token => {
-    const tokenQuery = listTokenQueries(token).find(
-      candidate => index.search(candidate).length > 0,
-    );
+/** Returns the documents that match the most keywords of `query`, best first. */
+function rankHits(index: SearchIndex, query: string): RankedHit[] {
+  const searches = joinCompounds(extractKeywords(query), token => hasToken(index, token))
+    .map(keyword => ({ keyword, results: searchKeyword(index, keyword) }))
     // The first letter of the next word must not empty the results while it is being typed.
-    return tokenQuery ?? (token.length === 1 ? [] : token);
-  });
-  const hits = index
-    .search({ queries, combineWith: 'AND' })
-    .map(({ id, item, isLocked, terms }) => ({ id, item, isLocked, tokens: terms }));
-  const exactHits = hits.filter(hit => isExactTerm(hit.item, tokens));
-  return [...new Set([...exactHits, ...hits])];
+    .filter(({ keyword, results }) => keyword.length > 1 || results.length > 0);
+  const keywords = searches.map(({ keyword }) => keyword);
+  const allResults = searches.flatMap(({ results }) => results);
+  const resultsByDocument = [...groupItems(allResults, result => result.id).values()];
+  const requiredMatchCount = Math.max(
+    Math.min(keywords.length, MIN_PARTIAL_MATCH_COUNT),
+    ...resultsByDocument.map(results => results.length),
+  );
+  return resultsByDocument
+    .filter(results => results.length === requiredMatchCount)
+    .map(results => buildHit(results, keywords))
+    .sort(
+      (left, right) => Number(right.isNamed) - Number(left.isNamed) || right.score - left.score,
+    );
+}
+
+/** Lessons and questions are in English, so a Spanish term also finds those of its English name. */
+export function findHits(index: SearchIndex, query: string): SearchHit[] {
+  const hits = rankHits(index, query);
+  const [firstHit] = hits;
+  if (!firstHit?.isNamed || firstHit.item.kind !== 'term') return hits;
+  const englishName = firstHit.item.term.term.en.replace(/\(.*/, '');
+  if (extractKeywords(englishName).every(keyword => firstHit.tokens.includes(keyword))) return hits;
+
+  const hitIds = new Set(hits.map(hit => hit.id));
+  return [...hits, ...rankHits(index, englishName).filter(hit => !hitIds.has(hit.id))];
 }

@@ -1,7 +1,12 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import { buildSearchIndex } from './searchIndex';
-import { buildSearchDocument, type SearchItem } from '../../domain/reference/searchDocuments';
+import type { AccessContext } from '../../domain/access';
+import {
+  buildSearchDocument,
+  type SearchDocument,
+  type SearchItem,
+} from '../../domain/reference/searchDocuments';
 import { selectAccessContext } from '../../store/selectors/access';
 import {
   selectCatalog,
@@ -23,12 +28,20 @@ const selectSearchItems = createSelector(
     ...lessons.map(lesson => ({ kind: 'lesson' as const, lesson })),
     ...keyNumbers.map(keyNumber => ({ kind: 'keyNumber' as const, keyNumber })),
     ...ruleChanges.map(ruleChange => ({ kind: 'ruleChange' as const, ruleChange })),
+    ...reference
+      .loadRefrigerants()
+      .map(refrigerant => ({ kind: 'refrigerant' as const, refrigerant })),
     ...questions.map(question => ({ kind: 'question' as const, question })),
   ],
 );
 
+/** Lazy, so that each document's text is extracted in the step that indexes it. */
+function* generateDocuments(items: SearchItem[], access: AccessContext): Generator<SearchDocument> {
+  for (const item of items) yield buildSearchDocument(item, access);
+}
+
 /** Built on first use, and again when the target or the access context changes. */
 export const selectSearchIndex = createSelector(
   [selectSearchItems, selectAccessContext],
-  (items, access) => buildSearchIndex(items.map(item => buildSearchDocument(item, access))),
+  (items, access) => buildSearchIndex(generateDocuments(items, access)),
 );

@@ -10,7 +10,7 @@ import {
   typeText,
 } from '../support/actions';
 import { advanceTime } from '../support/device';
-import { WRONG_OPTION } from '../support/fixturePack';
+import { fixturePack, WRONG_OPTION } from '../support/fixturePack';
 import { launchApp, launchPaidApp } from '../support/launchApp';
 import { openReferencePage } from '../support/referenceActions';
 
@@ -40,6 +40,8 @@ it('opens a glossary result in both languages', async () => {
 describe.each([
   ['key number', 'venting', /July 1, 1992/],
   ['rule change', 'comfort', /The trigger is 10%/],
+  ['refrigerant card', 'r1233zd', /0\.0003/],
+  ['refrigerant family', 'r1233zd', /HCFO/],
   ['lesson', 'core beta 2 second', /Second text/],
 ])('a paid %s', (_kind, query, contentPattern) => {
   it('shows its content on the paid tier', async () => {
@@ -76,6 +78,24 @@ it('adds an open question that is missed to Weak Spots', async () => {
   await pressTab('Home');
 
   expect(queryButton('Weak Spots, 1 waiting')).toBeOnTheScreen();
+});
+
+it('labels results that lack a keyword', async () => {
+  await launchApp();
+  await submitQuery('superheat degrees zzzz');
+
+  expect(screen.getByText('1 result with some of your words')).toBeOnTheScreen();
+});
+
+it('omits the list number from a lesson snippet', async () => {
+  const cards = ['## Steps\n\n1. Close the valve.\n2. Weigh the cylinder.'];
+  const lessons = fixturePack.lessons.map((lesson, index) =>
+    index === 0 ? { ...lesson, cards } : lesson,
+  );
+  await launchPaidApp({ contentPack: { ...fixturePack, lessons } });
+  await submitQuery('weigh');
+
+  expect(screen.getByText('Weigh the cylinder.')).toBeOnTheScreen();
 });
 
 it('filters the results by kind', async () => {
