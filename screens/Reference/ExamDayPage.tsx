@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { PageProps } from './pageState';
+import { ReferenceList } from './ReferenceList';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
-import { ScrollBody } from '../../components/layout/ScrollBody';
 import { Row } from '../../components/Stack';
 import { radii, spacing } from '../../consts/layout';
 import { usePalette } from '../../hooks/usePalette';
@@ -13,14 +13,18 @@ import { selectCatalog, selectLocale } from '../../store/selectors/base';
 import { CitationLink } from '../shared/CitationLink';
 import { LinkButton } from '../shared/LinkButton';
 
-export function ExamDayPage({ pane }: PageProps): ReactElement {
+export function ExamDayPage(pageProps: PageProps): ReactElement {
   const { primary } = usePalette();
   const locale = useAppSelector(selectLocale);
   const topics = useAppSelector(selectCatalog).reference.loadExamDayTopics();
   return (
-    <ScrollBody pane={pane}>
-      {topics.map(({ id, title, points, citation, link }) => (
-        <Card key={id}>
+    <ReferenceList
+      {...pageProps}
+      listId="examDay"
+      items={topics}
+      getKey={topic => topic.id}
+      renderItem={({ title, points, citation, link }) => (
+        <Card>
           <AppText role="heading" variant="stem">
             {title[locale]}
           </AppText>
@@ -37,8 +41,8 @@ export function ExamDayPage({ pane }: PageProps): ReactElement {
           )}
           {link && <LinkButton title={link.label[locale]} url={link.url} />}
         </Card>
-      ))}
-    </ScrollBody>
+      )}
+    />
   );
 }
 

@@ -2,13 +2,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { PageProps, PageState } from './pageState';
+import { ReferenceList } from './ReferenceList';
 import { RefrigerantCard } from './RefrigerantCard';
-import { ListBody } from '../../components/layout/ListBody';
 import { type Choice, PillTabs } from '../../components/PillTabs';
 import { useAppSelector } from '../../store/hooks';
 import { selectCatalog } from '../../store/selectors/base';
 
-export function RefrigerantsPage({ state, onChange, pane }: PageProps): ReactElement {
+export function RefrigerantsPage(pageProps: PageProps): ReactElement {
+  const { state, onChange } = pageProps;
   const { t } = useTranslation();
   const refrigerants = useAppSelector(selectCatalog).reference.loadRefrigerants();
   const families = [...new Set(refrigerants.map(({ family }) => family))];
@@ -18,8 +19,9 @@ export function RefrigerantsPage({ state, onChange, pane }: PageProps): ReactEle
   ];
 
   return (
-    <ListBody
-      pane={pane}
+    <ReferenceList
+      {...pageProps}
+      listId={`refrigerants:${state.family}`}
       header={
         <PillTabs
           choices={choices}

@@ -7,6 +7,8 @@ export type PageState = ToolState & {
   sectionId: SectionId;
   family: Refrigerant['family'] | 'all';
   glossaryQuery: string;
+  /** The first visible item of the list that was scrolled last. */
+  listPosition?: { listId: string; index: number };
 };
 
 export const INITIAL_PAGE_STATE: PageState = {
