@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { pressButton, pressRadio, typeText } from '../support/actions';
+import { rotateToLandscape } from '../support/device';
 import { launchApp } from '../support/launchApp';
 import { getLookupResult, openReferencePage, selectRefrigerant } from '../support/referenceActions';
 
@@ -54,4 +55,21 @@ it.each([
 it('is labelled as a study aid calculated with CoolProp', () => {
   expect(screen.getByText('Study aid only')).toBeOnTheScreen();
   expect(screen.getByText(/CoolProp/)).toBeOnTheScreen();
+});
+
+describe('in landscape', () => {
+  beforeEach(rotateToLandscape);
+
+  it('gives the unit label the style of the field label', () => {
+    expect(screen.getByText('Look up by')).toHaveStyle(
+      screen.getByText('Temperature (°F)').props.style,
+    );
+  });
+
+  it('sizes a unit pill from its text and padding', () => {
+    const pill = screen.getByRole('radio', { name: 'in. Hg' });
+
+    expect(pill).toHaveStyle({ paddingHorizontal: 8 });
+    expect(pill).not.toHaveStyle({ flex: 1 });
+  });
 });

@@ -4,11 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { formatReading } from './chartFormatting';
+import { OptionGrid } from './OptionGrid';
 import type { ChartInput } from './toolState';
-import { ChoicePills } from '../../../components/ChoicePills';
+import { AppText } from '../../../components/AppText';
 import { RoundButton } from '../../../components/RoundButton';
 import { TextField } from '../../../components/TextField';
-import { spacing } from '../../../consts/layout';
+import { MIN_TOUCH_SIZE, spacing } from '../../../consts/layout';
 import { toggleSign } from '../../../domain/reference/readingInput';
 import { READING_UNITS } from '../../../domain/reference/readings';
 import type { Lookup } from '../../../domain/reference/saturation';
@@ -17,6 +18,7 @@ import { usePaneWidth } from '../../../hooks/usePaneWidth';
 
 /** In a short window the two controls share a row, which keeps the result in view. */
 const INLINE_MIN_PANE_WIDTH = 340;
+const INLINE_UNITS_WIDTH = 180;
 
 type Props = { input: ChartInput; lookup: Lookup; onChange: (input: ChartInput) => void };
 
@@ -45,14 +47,16 @@ export function LookupField({ input, lookup, onChange }: Props): ReactElement {
   );
   return (
     <View style={[styles.controls, isInline && styles.row]}>
-      <View style={isInline && styles.units}>
-        <ChoicePills
+      <View style={[styles.units, isInline && styles.inlineUnits]}>
+        <AppText variant="captionStrong">{t('reference.chart.inputUnit')}</AppText>
+        <OptionGrid
           label={t('reference.chart.inputUnit')}
           choices={READING_UNITS.map(value => ({
             value,
             label: t(`reference.chart.unit.${value}`),
           }))}
           value={input.unit}
+          minOptionWidth={isInline ? MIN_TOUCH_SIZE : undefined}
           onChange={unit => onChange({ ...input, unit })}
         />
       </View>
@@ -73,7 +77,8 @@ export function LookupField({ input, lookup, onChange }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   controls: { gap: spacing.md },
-  field: { flex: 5, paddingTop: 5 },
-  row: { flexDirection: 'row' },
-  units: { flex: 6 },
+  field: { flex: 1 },
+  inlineUnits: { width: INLINE_UNITS_WIDTH },
+  row: { flexDirection: 'row', gap: spacing.sm },
+  units: { gap: spacing.xs },
 });

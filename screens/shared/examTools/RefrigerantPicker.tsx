@@ -2,8 +2,9 @@ import ChevronDownIcon from 'lucide-react-native/icons/chevron-down';
 import ChevronUpIcon from 'lucide-react-native/icons/chevron-up';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { OptionGrid } from './OptionGrid';
 import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
 import { Row, Stack } from '../../../components/Stack';
@@ -16,7 +17,7 @@ type Props = { refrigerantIds: string[]; value: string; onChange: (refrigerantId
 /** Expands inline, because the exam tools sheet that holds it is already a modal. */
 export function RefrigerantPicker({ refrigerantIds, value, onChange }: Props): ReactElement {
   const { t } = useTranslation();
-  const { accents, outline, page } = usePalette();
+  const { outline } = usePalette();
   const [isExpanded, setIsExpanded] = useState(false);
 
   function selectRefrigerant(refrigerantId: string): void {
@@ -41,28 +42,12 @@ export function RefrigerantPicker({ refrigerantIds, value, onChange }: Props): R
         </Row>
       </Touchable>
       {isExpanded && (
-        <View role="radiogroup" aria-label={t('reference.chart.refrigerant')} style={styles.grid}>
-          {refrigerantIds.map(refrigerantId => {
-            const isSelected = refrigerantId === value;
-            return (
-              <Touchable
-                key={refrigerantId}
-                role="radio"
-                aria-checked={isSelected}
-                onPress={() => selectRefrigerant(refrigerantId)}
-                style={[styles.option, { backgroundColor: isSelected ? accents.blue.tint : page }]}
-              >
-                <AppText
-                  centered
-                  variant={isSelected ? 'bodyStrong' : 'body'}
-                  tone={isSelected ? 'blue' : 'default'}
-                >
-                  {refrigerantId}
-                </AppText>
-              </Touchable>
-            );
-          })}
-        </View>
+        <OptionGrid
+          label={t('reference.chart.refrigerant')}
+          choices={refrigerantIds.map(id => ({ value: id, label: id }))}
+          value={value}
+          onChange={selectRefrigerant}
+        />
       )}
     </Stack>
   );
@@ -75,14 +60,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     minHeight: MIN_TOUCH_SIZE,
     paddingHorizontal: spacing.md,
-  },
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  option: {
-    borderRadius: radii.pill,
-    flexGrow: 1,
-    justifyContent: 'center',
-    minHeight: MIN_TOUCH_SIZE,
-    minWidth: '30%',
-    paddingHorizontal: spacing.sm,
   },
 });
