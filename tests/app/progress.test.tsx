@@ -218,7 +218,17 @@ describe('the booking card', () => {
     await launchPaidApp({ settings: { ...settings, examDate: getDateAt(daysLeft) }, events });
 
     expect(queryHeading('You look ready for your exam')).toBeOnTheScreen();
-    expect(queryButton('Find a test provider')).toBeNull();
+  });
+
+  it.each([
+    [0, 0],
+    [3, 1],
+  ])('with the exam in %i days shows %i provider links', async (daysLeft, expectedCount) => {
+    await launchPaidApp({ settings: { ...settings, examDate: getDateAt(daysLeft) }, events });
+
+    expect(screen.queryAllByRole('button', { name: 'Find a test provider' })).toHaveLength(
+      expectedCount,
+    );
   });
 
   it('advises booking again once the exam date has passed', async () => {

@@ -12,12 +12,14 @@ import { EPA_CERTIFYING_ORGANIZATIONS_URL } from '../../../consts/links';
 import { usePalette } from '../../../hooks/usePalette';
 import { useAppSelector } from '../../../store/hooks';
 import { selectHasUpcomingExam } from '../../../store/selectors/base';
+import { selectStudySchedule } from '../../../store/selectors/studyPlan';
 import { LinkButton } from '../LinkButton';
 
 export function BookingCard(): ReactElement {
   const { t } = useTranslation();
   const { primary } = usePalette();
   const hasUpcomingExam = useAppSelector(selectHasUpcomingExam);
+  const isExamToday = useAppSelector(selectStudySchedule).status === 'examToday';
   return (
     <Card style={[styles.card, { borderColor: primary }]}>
       <Row gap="md">
@@ -31,9 +33,10 @@ export function BookingCard(): ReactElement {
           </AppText>
         </View>
       </Row>
-      {!hasUpcomingExam && (
+      {/* A future date may be a goal that the learner has not booked yet. */}
+      {!isExamToday && (
         <LinkButton
-          variant="primary"
+          variant={hasUpcomingExam ? 'secondary' : 'primary'}
           title={t('coach.booking.findProvider')}
           url={EPA_CERTIFYING_ORGANIZATIONS_URL}
         />
