@@ -24,28 +24,33 @@ const PARTICLE_ACCENTS: AccentName[] = [
   'teal',
 ];
 
-function Particle({
-  index,
-  progress,
-}: {
-  index: number;
-  progress: SharedValue<number>;
-}): ReactElement {
+type ParticleProps = { index: number; arcDegrees: number; progress: SharedValue<number> };
+
+function Particle({ index, arcDegrees, progress }: ParticleProps): ReactElement {
   const { fill } =
     usePalette().accents[PARTICLE_ACCENTS[index % PARTICLE_ACCENTS.length] ?? 'green'];
   const distance = PARTICLE_DISTANCE * (index % 2 === 0 ? 1 : 0.75);
+  const angleDegrees = arcDegrees * ((index + 0.5) / PARTICLE_COUNT - 0.5);
   const animatedStyle = useAnimatedStyle(() => ({
     opacity: 1 - progress.get() ** 4,
-    transform: [
-      { rotate: `${(index * 360) / PARTICLE_COUNT}deg` },
-      { translateY: -distance * progress.get() },
-    ],
+    transform: [{ rotate: `${angleDegrees}deg` }, { translateY: -distance * progress.get() }],
   }));
-  return <Animated.View style={[styles.particle, { backgroundColor: fill }, animatedStyle]} />;
+  return (
+    <Animated.View
+      testID="celebration-particle"
+      style={[styles.particle, { backgroundColor: fill }, animatedStyle]}
+    />
+  );
 }
 
+type Props = {
+  /** The angle that the particles spread over, centered on the upward direction. */
+  arcDegrees?: number;
+  children: ReactNode;
+};
+
 /** Emits particles from behind `children` on mount. Reduce Motion skips the animation. */
-export function Celebration({ children }: { children: ReactNode }): ReactElement {
+export function Celebration({ arcDegrees = 360, children }: Props): ReactElement {
   const progress = useSharedValue(0);
   useEffect(() => {
     progress.set(withTiming(1, { duration: DURATION_MS, easing: Easing.out(Easing.cubic) }));
@@ -54,7 +59,7 @@ export function Celebration({ children }: { children: ReactNode }): ReactElement
   return (
     <View style={styles.container}>
       {Array.from({ length: PARTICLE_COUNT }, (_, index) => (
-        <Particle key={index} index={index} progress={progress} />
+        <Particle key={index} index={index} arcDegrees={arcDegrees} progress={progress} />
       ))}
       {children}
     </View>

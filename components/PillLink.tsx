@@ -5,8 +5,8 @@ import { StatusPill } from './StatusPill';
 import { Touchable } from './Touchable';
 import { MIN_TOUCH_SIZE } from '../consts/layout';
 
-const LINK_HEIGHT = 36;
-const LINK_HIT_SLOP = (MIN_TOUCH_SIZE - LINK_HEIGHT) / 2;
+export const PILL_LINK_HEIGHT = 36;
+const LINK_HIT_SLOP = (MIN_TOUCH_SIZE - PILL_LINK_HEIGHT) / 2;
 
 type Props = ComponentProps<typeof StatusPill> & { label?: string; onPress: () => void };
 
@@ -20,5 +20,5 @@ export function PillLink({ label, onPress, ...pillProps }: Props): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  link: { alignItems: 'center', flexDirection: 'row', flexShrink: 1, minHeight: LINK_HEIGHT },
+  link: { alignItems: 'center', flexDirection: 'row', flexShrink: 1, minHeight: PILL_LINK_HEIGHT },
 });

@@ -9,6 +9,9 @@ import type { AreaStyle } from '../consts/areas';
 import { COLUMN_MAX_WIDTH, DIALOG_MAX_WIDTH, spacing } from '../consts/layout';
 import { useLayout } from '../hooks/useLayout';
 
+/** The upper half circle, so that no particle crosses the title below the icon. */
+const CELEBRATION_ARC_DEGREES = 180;
+
 type Props = AreaStyle & {
   title: string;
   message?: string;
@@ -34,7 +37,11 @@ export function StateMessage({
       gap={isShortWindow ? 'xs' : 'sm'}
       style={[styles.container, isShortWindow && styles.shortContainer]}
     >
-      {hasCelebration ? <Celebration>{disc}</Celebration> : disc}
+      {hasCelebration ? (
+        <Celebration arcDegrees={CELEBRATION_ARC_DEGREES}>{disc}</Celebration>
+      ) : (
+        disc
+      )}
       <AppText role="heading" variant="number" centered>
         {title}
       </AppText>
