@@ -22,7 +22,7 @@ export const BILLING_FAKE_MODES = [
   'fail',
   // The store never answers, so no sheet opens.
   'timeOut',
-  // A monthly plan has expired without renewing: at the seeded expiresAt if past, otherwise now.
+  // The monthly plan has expired without renewing, so it is omitted, as in currentEntitlements.
   'expiredMonthly',
   // Every call fails with a network error.
   'unreachable',
@@ -83,7 +83,7 @@ export function createBillingFake({
     productId: string,
     expirationMs = getTimeMs() + BILLING_PERIOD_MS,
   ): NativePurchase {
-    const period = productId === PRODUCT_IDS.monthly ? { expirationMs, renewalInfo: {} } : {};
+    const period = productId === PRODUCT_IDS.monthly ? { expirationMs } : {};
     const purchase: NativePurchase = { productId, state: 'purchased', ...period };
     purchasesByProductId.set(productId, purchase);
     return purchase;
@@ -96,7 +96,7 @@ export function createBillingFake({
   function setMode(nextMode: BillingFakeMode): void {
     mode = nextMode;
     if (mode === 'expiredMonthly') {
-      recordPurchase(PRODUCT_IDS.monthly, Math.min(getMonthlyExpirationMs(), getTimeMs() - 1));
+      purchasesByProductId.delete(PRODUCT_IDS.monthly);
       notifyListeners();
     }
     if (mode === 'revoked') {
@@ -137,8 +137,9 @@ export function createBillingFake({
     await simulateNetwork();
     if (mode === 'fail') throw createModeError('ERR_STORE_REFUSED');
     if (mode === 'emptyOffline') return { online: false, purchases: [] };
-    if (mode !== 'expiredMonthly' && getMonthlyExpirationMs() <= getTimeMs()) {
-      recordPurchase(PRODUCT_IDS.monthly);
+    if (getMonthlyExpirationMs() <= getTimeMs()) {
+      if (mode === 'expiredMonthly') purchasesByProductId.delete(PRODUCT_IDS.monthly);
+      else recordPurchase(PRODUCT_IDS.monthly);
     }
     return { online: true, purchases: [...purchasesByProductId.values()] };
   }

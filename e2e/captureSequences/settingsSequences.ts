@@ -40,6 +40,7 @@ export const settingsSequences: Record<string, CaptureSequence> = {
   },
 
   paywall: async (app, capture) => {
+    app.expectedLogPattern = /^Billing (getOffers|purchase) failed/;
     await openPaywall(app, 'succeed');
     await app.getControl('button', app.t('paywall.buy.monthly')).waitFor();
     await capture('offers');

@@ -62,7 +62,9 @@ export const paywall = {
   noneFound: 'No purchases found',
   noneFoundHint: 'Check that you are signed in to the store account you paid with.',
   manageSubscription: 'Manage subscription',
+  ownsMonthly: 'Your monthly plan is active',
+  switchToLifetime: 'Switch to Lifetime',
   ownsLifetime: 'Lifetime is yours',
   cancelMonthlyNote:
-    'Lifetime does not cancel a monthly plan. If you have one, cancel it in your store.',
+    'Lifetime does not cancel your monthly plan. Cancel it in your store so it does not renew.',
 };

@@ -63,7 +63,9 @@ export const paywall = {
   noneFound: 'No se encontraron compras',
   noneFoundHint: 'Revisa que estés usando la cuenta de la tienda con la que pagaste.',
   manageSubscription: 'Administrar suscripción',
+  ownsMonthly: 'Tu plan mensual está activo',
+  switchToLifetime: 'Cambiar al plan de por vida',
   ownsLifetime: 'Tienes el plan de por vida',
   cancelMonthlyNote:
-    'El plan de por vida no cancela el mensual. Si tienes uno, cancélalo en tu tienda.',
+    'El plan de por vida no cancela tu plan mensual. Cancélalo en tu tienda para que no se renueve.',
 };

@@ -8,10 +8,10 @@ import { FREE_QUESTION_COUNT } from '../../domain/access';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import type { Offer } from '../../services/billing/BillingService';
 
-type Props = { monthlyOffer: Offer | undefined };
+type Props = { monthlyOffer: Offer | undefined; hasFreeTierNote: boolean };
 
 /** The renewal terms of `monthlyOffer`, the free-tier note and the links to the legal documents. */
-export function PlanTerms({ monthlyOffer }: Props): ReactElement {
+export function PlanTerms({ monthlyOffer, hasFreeTierNote }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   return (
@@ -21,9 +21,11 @@ export function PlanTerms({ monthlyOffer }: Props): ReactElement {
           {t('paywall.renewalTerms', { price: monthlyOffer.price })}
         </AppText>
       )}
-      <AppText variant="caption" tone="secondary">
-        {t('paywall.freeNote', { total: FREE_QUESTION_COUNT })}
-      </AppText>
+      {hasFreeTierNote && (
+        <AppText variant="caption" tone="secondary">
+          {t('paywall.freeNote', { total: FREE_QUESTION_COUNT })}
+        </AppText>
+      )}
       <Row wrap>
         {(['terms', 'privacy'] as const).map(document => (
           <PillLink

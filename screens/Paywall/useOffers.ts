@@ -1,7 +1,8 @@
 import { useEffect, useState } from 'react';
 
-import { useServices } from '../../hooks/useServices';
 import type { OffersResult } from '../../services/billing/BillingService';
+import { useAppDispatch } from '../../store/hooks';
+import { fetchOffers } from '../../store/thunks/billing';
 
 type Offers = {
   /** Null while `getOffers` is pending. */
@@ -10,13 +11,13 @@ type Offers = {
 };
 
 export function useOffers(): Offers {
-  const { billing } = useServices();
+  const dispatch = useAppDispatch();
   const [result, setResult] = useState<OffersResult | null>(null);
   const isLoading = result === null;
 
   useEffect(() => {
-    if (isLoading) void billing.getOffers().then(setResult);
-  }, [billing, isLoading]);
+    if (isLoading) void dispatch(fetchOffers()).then(setResult);
+  }, [dispatch, isLoading]);
 
   return { result, reloadOffers: () => setResult(null) };
 }

@@ -1,6 +1,8 @@
 import { mergeGrant, mergeStoreAnswer } from '../../domain/entitlementMerge';
 import type { StoreAnswer } from '../../domain/types/storeAnswer';
 import type {
+  BillingFailure,
+  OffersResult,
   ProductId,
   PurchaseResult,
   RestoreResult,
@@ -21,6 +23,19 @@ function applyStoreAnswer(merge: typeof mergeGrant, answer: StoreAnswer): AppThu
   };
 }
 
+function logFailure(operationName: string, { reason, cause }: BillingFailure): AppThunk {
+  return (_dispatch, _getState, { services }) =>
+    services.logError(`Billing ${operationName} failed with reason ${reason}`, cause);
+}
+
+export function fetchOffers(): AppThunk<Promise<OffersResult>> {
+  return async (dispatch, _, { services }) => {
+    const result = await services.billing.getOffers();
+    if (result.status === 'failed') dispatch(logFailure('getOffers', result));
+    return result;
+  };
+}
+
 /** Re-verifies the cached entitlement. A store that cannot be reached changes nothing. */
 export function verifyEntitlement(): AppThunk<Promise<void>> {
   return async (dispatch, _, { services }) => {
@@ -36,6 +51,7 @@ export function purchaseProduct(
 ): AppThunk<Promise<PurchaseResult>> {
   return async (dispatch, _, { services }) => {
     const result = await services.billing.purchase(productId, onOverdue);
+    if (result.status === 'failed') dispatch(logFailure('purchase', result));
     if (result.status === 'purchased') dispatch(applyStoreAnswer(mergeGrant, result.answer));
     return result;
   };
@@ -44,6 +60,7 @@ export function purchaseProduct(
 export function restorePurchases(onOverdue?: () => void): AppThunk<Promise<RestoreResult>> {
   return async (dispatch, getState, { services }) => {
     const result = await services.billing.restore(onOverdue);
+    if (result.status === 'failed') dispatch(logFailure('restore', result));
     if (result.status !== 'restored') return result;
     dispatch(applyStoreAnswer(mergeGrant, result.answer));
     // Play's offline cache can list a monthly plan without renewing its lapsed lease.

@@ -2,7 +2,7 @@ import { act } from '@testing-library/react-native';
 import { millisecondsInDay } from 'date-fns/constants';
 
 import { createBillingFake } from '../../dev/billing-fake';
-import { queryHeading } from '../support/actions';
+import { queryButton, queryHeading } from '../support/actions';
 import {
   getShownPlan,
   openSettingsWithPlan,
@@ -42,6 +42,21 @@ describe('the cached entitlement', () => {
     expect(getShownPlan()).toBe('Monthly');
     await advanceTime(2);
     expect(getShownPlan()).toBe('Free');
+  });
+
+  it('gives no grace period to a monthly plan whose expiry the store confirms', async () => {
+    await openSettingsWithPlan('expiredMonthly', buildMonthlyEntitlement(-millisecondsInDay));
+
+    expect(getShownPlan()).toBe('Free');
+  });
+
+  it.each([
+    ['expiredMonthly', /Unlock every lesson/],
+    ['unreachable', /Go online and restore it/],
+  ] as const)('describes a lapsed plan in store mode %s as %s', async (mode, expectedHint) => {
+    await openSettingsWithPlan(mode, buildMonthlyEntitlement(-5 * millisecondsInDay));
+
+    expect(queryButton(/^Free/)).toHaveTextContent(expectedHint);
   });
 
   it('keeps a monthly plan that renewed', async () => {

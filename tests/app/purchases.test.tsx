@@ -198,7 +198,7 @@ describe('a purchase', () => {
 
     await pressButton('Buy Lifetime');
 
-    expect(screen.getByText(/^Lifetime does not cancel a monthly plan/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Lifetime does not cancel your monthly plan/)).toBeOnTheScreen();
     expect(queryButton('Manage subscription')).toBeOnTheScreen();
   });
 
