@@ -11,9 +11,9 @@ type SectionSelection = {
 };
 
 /** Returns SectionTabs props. `value` falls back to `core` when the target hides the selection. */
-export function useSectionSelection(): SectionSelection {
+export function useSectionSelection(initialId: SectionId = 'core'): SectionSelection {
   const sectionIds = useAppSelector(selectVisibleSectionIds);
-  const [selectedId, setSelectedId] = useState<SectionId>('core');
+  const [selectedId, setSelectedId] = useState(initialId);
   return {
     sectionIds,
     value: sectionIds.includes(selectedId) ? selectedId : 'core',

@@ -1,3 +1,4 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type {
   NativeStackNavigationProp,
@@ -10,7 +11,8 @@ import type { SectionId } from '../domain/types/content';
 
 export type TabParams = {
   Home: undefined;
-  Learn: undefined;
+  /** `unitId` is the unit to select and scroll to. */
+  Learn: { unitId: string } | undefined;
   Practice: undefined;
   Reference: undefined;
   Progress: undefined;
@@ -33,7 +35,8 @@ export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Lesson: LessonParams;
   PracticeRound: PracticeFilter;
-  WeakSpots: undefined;
+  /** The weak spots among `priorityQuestionIds` are served once each, before the rest. */
+  WeakSpots: { priorityQuestionIds: string[] } | undefined;
   Review: undefined;
   Lightning: undefined;
   MockExams: undefined;
@@ -50,6 +53,8 @@ export type StackParams = {
 };
 
 export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;
+
+export type TabScreenProps<Name extends keyof TabParams> = BottomTabScreenProps<TabParams, Name>;
 
 export type ReferenceScreenProps<Name extends keyof ReferenceParams> = NativeStackScreenProps<
   ReferenceParams,

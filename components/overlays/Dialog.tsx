@@ -10,6 +10,7 @@ import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { useLayout } from '../../hooks/useLayout';
 import { usePalette } from '../../hooks/usePalette';
 import { AppText } from '../AppText';
+import type { ScrollViewRef } from '../layout/ScrollTarget';
 import { RoundButton } from '../RoundButton';
 import { Row } from '../Stack';
 
@@ -22,6 +23,8 @@ type Props = {
   onClose: () => void;
   /** Buttons, which stay visible while the content scrolls. */
   footer?: ReactNode;
+  /** Receives the content's scroll view, for a ScrollTarget in `children`. */
+  contentRef?: ScrollViewRef;
   children: ReactNode;
 };
 
@@ -33,17 +36,25 @@ function scrollToFocusedField(scrollView: ScrollViewInstance | null): void {
   );
 }
 
-function DialogPanel({ title, isSheet, onClose, footer, children }: Props): ReactElement {
+function DialogPanel({
+  title,
+  isSheet,
+  onClose,
+  footer,
+  contentRef,
+  children,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const { card } = usePalette();
   const insets = useSafeAreaInsets();
   const { isShortWindow, isLargeWindow } = useLayout();
   const isKeyboardVisible = useIsKeyboardVisible();
-  const scrollViewRef = useRef<ScrollViewInstance>(null);
+  const defaultRef = useRef<ScrollViewInstance>(null);
+  const scrollViewRef = contentRef ?? defaultRef;
 
   useEffect(() => {
     if (isKeyboardVisible) scrollToFocusedField(scrollViewRef.current);
-  }, [isKeyboardVisible, isShortWindow]);
+  }, [isKeyboardVisible, isShortWindow, scrollViewRef]);
 
   const isDocked = isSheet && !isLargeWindow;
   // Above a landscape keyboard, only the field and the footer fit.

@@ -1,6 +1,6 @@
 export const learn = {
   duration: '2 min',
-  cardPosition: 'Tarjeta {{number}} de {{total}}',
+  cardPosition: 'Página {{number}} de {{total}}',
   quiz: 'Prueba',
   quizScore: 'Terminada · Prueba {{correct}} de {{total}}',
   startQuiz: 'Ir a la prueba',

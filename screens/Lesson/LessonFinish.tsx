@@ -35,7 +35,7 @@ export function LessonFinish({
       <ScreenHeader title={lesson.title} accent="teal" onClose={exitAction.onPress} />
       <ScrollBody centered>
         <StateMessage
-          hasCelebration
+          hasCelebration={correctCount === answers.length}
           icon={BookOpenCheckIcon}
           accent="teal"
           title={t('learn.finish.title')}

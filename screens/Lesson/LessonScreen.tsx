@@ -11,9 +11,7 @@ import { selectCatalog, selectLessonProgress } from '../../store/selectors/base'
 import { completeLesson } from '../../store/thunks/lessons';
 import { QuestionSequence } from '../shared/question/QuestionSequence';
 
-type Stage =
-  | { name: 'reading' | 'quiz' }
-  | { name: 'finished'; answers: AnsweredQuestion[]; isFirstCompletion: boolean };
+type Stage = { name: 'reading' | 'quiz' } | { name: 'finished'; answers: AnsweredQuestion[] };
 
 /** `useStudyNavigation` checks access before it opens this screen. An open lesson can be finished. */
 export function LessonScreen({ route, navigation }: ScreenProps<'Lesson'>): ReactElement {
@@ -24,20 +22,24 @@ export function LessonScreen({ route, navigation }: ScreenProps<'Lesson'>): Reac
   const isCompleted = useAppSelector(state =>
     Boolean(selectLessonProgress(state)[lessonId]?.completedAt),
   );
+  const [isFirstCompletion] = useState(!isCompleted);
   const [stage, setStage] = useState<Stage>({ name: 'reading' });
 
   const lesson = catalog.lessonsById.get(lessonId);
   if (!lesson) throw new Error(`lessonId ${lessonId} is not in the catalog`);
   const questions = findQuestions(catalog, lesson.quizQuestionIds);
 
-  function finishLesson(answers: AnsweredQuestion[]): void {
-    setStage({ name: 'finished', answers, isFirstCompletion: !isCompleted });
+  function recordCompletion(answers: AnsweredQuestion[]): void {
     dispatch(completeLesson(lessonId, countCorrectAnswers(answers)));
   }
 
   function startQuiz(): void {
-    if (questions.length > 0) setStage({ name: 'quiz' });
-    else finishLesson([]);
+    if (questions.length > 0) {
+      setStage({ name: 'quiz' });
+    } else {
+      recordCompletion([]);
+      setStage({ name: 'finished', answers: [] });
+    }
   }
 
   if (stage.name === 'finished') {
@@ -45,13 +47,14 @@ export function LessonScreen({ route, navigation }: ScreenProps<'Lesson'>): Reac
       ? { title: t('common.done'), onPress: navigation.goBack }
       : {
           title: t('learn.finish.backToLearn'),
-          onPress: () => navigation.popTo('Tabs', { screen: 'Learn' }),
+          onPress: () =>
+            navigation.popTo('Tabs', { screen: 'Learn', params: { unitId: lesson.unitId } }),
         };
     return (
       <LessonFinish
         lesson={lesson}
         answers={stage.answers}
-        isFirstCompletion={stage.isFirstCompletion}
+        isFirstCompletion={isFirstCompletion}
         exitAction={exitAction}
       />
     );
@@ -62,7 +65,8 @@ export function LessonScreen({ route, navigation }: ScreenProps<'Lesson'>): Reac
         questions={questions}
         mode="lesson"
         title={t('learn.quiz')}
-        onFinish={finishLesson}
+        onLastAnswer={recordCompletion}
+        onFinish={answers => setStage({ name: 'finished', answers })}
       />
     );
   }

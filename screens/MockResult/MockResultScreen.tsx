@@ -38,6 +38,7 @@ export function MockResultScreen({
 
   const entries = mock.status === 'loaded' ? mock.entries : [];
   const missedEntries = entries.filter(entry => entry.isMissed);
+  const missedQuestions = missedEntries.flatMap(entry => entry.answer?.question ?? []);
   const hasMisses = summary.sectionScores.some(score => score.correct < MOCK_SECTION_SIZE);
   const isHeadlineInHeader = !isTwoPane && !isCompact;
   const headline = (
@@ -45,6 +46,11 @@ export function MockResultScreen({
       <ResultHeadline summary={summary} isJustSubmitted={isJustSubmitted} />
     </View>
   );
+
+  function retryMissedQuestions(): void {
+    const priorityQuestionIds = missedQuestions.map(question => question.id);
+    navigation.navigate('WeakSpots', { priorityQuestionIds });
+  }
 
   return (
     <Screen>
@@ -61,7 +67,10 @@ export function MockResultScreen({
             {!isHeadlineInHeader && <Card>{headline}</Card>}
             <SectionScoresCard scores={summary.sectionScores} />
             <ReviewUnavailable mock={mock} />
-            <MissedUnits missedEntries={missedEntries} />
+            <MissedUnits
+              missedQuestions={missedQuestions}
+              hasSectionNames={summary.kind === 'universal'}
+            />
             {isJustSubmitted && (
               <TitledSection title={t('mock.result.readinessNow')}>
                 <ReadinessCard />
@@ -87,10 +96,7 @@ export function MockResultScreen({
               onPress={() => navigation.navigate('MockReview', { attemptId })}
             />
             {hasMisses ? (
-              <PillButton
-                title={t('mock.result.retryMissed')}
-                onPress={() => navigation.navigate('WeakSpots')}
-              />
+              <PillButton title={t('mock.result.retryMissed')} onPress={retryMissedQuestions} />
             ) : (
               <PillButton title={t('common.done')} onPress={navigation.goBack} />
             )}

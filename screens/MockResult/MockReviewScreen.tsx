@@ -4,6 +4,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { ReviewCardList } from './ReviewCardList';
 import { ReviewEntryCard } from './ReviewEntryCard';
 import { ReviewUnavailable } from './ReviewUnavailable';
 import { type ReviewEntry, useSubmittedMock } from './useSubmittedMock';
@@ -35,15 +36,21 @@ export function MockReviewScreen({ route, navigation }: ScreenProps<'MockReview'
   const { isTwoPane } = useLayout();
   const mock = useSubmittedMock(route.params.attemptId);
   const [filterName, setFilterName] = useState<FilterName>('all');
-  const [selectedNumber, setSelectedNumber] = useState<number>();
+  // The entry in the detail pane or, in one column, the first visible entry.
+  const [selectedIndex, setSelectedIndex] = useState(0);
 
   const allEntries = mock.status === 'loaded' ? mock.entries : [];
   const entries = allEntries.filter(FILTERS[filterName]);
-  const selectedEntry = entries.find(entry => entry.number === selectedNumber) ?? entries[0];
+  const selectedEntry = entries[selectedIndex];
   const choices = (['all', 'missed', 'flagged'] as const).map(value => ({
     value,
     label: t(`mock.review.filter.${value}`, { total: allEntries.filter(FILTERS[value]).length }),
   }));
+
+  function changeFilter(nextFilterName: FilterName): void {
+    if (nextFilterName !== filterName) setSelectedIndex(0);
+    setFilterName(nextFilterName);
+  }
 
   function renderRow(entry: ReviewEntry): ReactElement {
     return (
@@ -57,7 +64,7 @@ export function MockReviewScreen({ route, navigation }: ScreenProps<'MockReview'
             second: t(`question.verdict.${entry.answer?.verdict ?? 'unanswered'}`),
           })}
           subtitle={entry.answer?.question.stem ?? t('mock.removed.title')}
-          onPress={() => setSelectedNumber(entry.number)}
+          onPress={() => setSelectedIndex(entries.indexOf(entry))}
         />
       </Card>
     );
@@ -73,34 +80,39 @@ export function MockReviewScreen({ route, navigation }: ScreenProps<'MockReview'
     ) : (
       <ReviewUnavailable mock={mock} />
     );
-  const hasDetailPane = isTwoPane && selectedEntry !== undefined;
 
   return (
     <Screen>
       <ScreenHeader title={t('mock.review.title')} accent="purple" onBack={navigation.goBack}>
-        <PillTabs choices={choices} value={filterName} accent="purple" onChange={setFilterName} />
+        <PillTabs choices={choices} value={filterName} accent="purple" onChange={changeFilter} />
       </ScreenHeader>
-      <PaneRow
-        left={
-          <ListBody
-            key={filterName}
-            pane={hasDetailPane ? 'left' : undefined}
-            items={entries}
-            empty={emptyState}
-            getKey={entry => String(entry.number)}
-            renderItem={entry =>
-              hasDetailPane ? renderRow(entry) : <ReviewEntryCard entry={entry} />
-            }
-          />
-        }
-        right={
-          hasDetailPane && (
+      {isTwoPane && selectedEntry ? (
+        <PaneRow
+          left={
+            <ListBody
+              key={filterName}
+              pane="left"
+              items={entries}
+              initialIndex={selectedIndex}
+              getKey={entry => String(entry.number)}
+              renderItem={renderRow}
+            />
+          }
+          right={
             <ScrollBody key={selectedEntry.number} pane="right">
               <ReviewEntryCard entry={selectedEntry} />
             </ScrollBody>
-          )
-        }
-      />
+          }
+        />
+      ) : (
+        <ReviewCardList
+          key={filterName}
+          entries={entries}
+          empty={emptyState}
+          initialIndex={selectedIndex}
+          onFirstVisibleIndexChange={setSelectedIndex}
+        />
+      )}
     </Screen>
   );
 }

@@ -12,9 +12,15 @@ type Props = {
   attempt: MockAttempt;
   onOpenQuestion: (questionIndex: number) => void;
   onOpenGrid: () => void;
+  onFinish: () => void;
 };
 
-export function MockActionBar({ attempt, onOpenQuestion, onOpenGrid }: Props): ReactElement {
+export function MockActionBar({
+  attempt,
+  onOpenQuestion,
+  onOpenGrid,
+  onFinish,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const { isTwoPane } = useLayout();
   const { currentIndex, questionIds } = attempt;
@@ -35,7 +41,7 @@ export function MockActionBar({ attempt, onOpenQuestion, onOpenGrid }: Props): R
       {currentIndex < questionIds.length - 1 ? (
         <PillButton title={t('common.next')} onPress={() => onOpenQuestion(currentIndex + 1)} />
       ) : (
-        <PillButton title={t('mock.finish')} onPress={onOpenGrid} />
+        <PillButton title={t('mock.finish')} onPress={onFinish} />
       )}
     </ActionBar>
   );

@@ -1,6 +1,7 @@
 import FlagIcon from 'lucide-react-native/icons/flag';
-import { type ReactElement, useCallback, useState } from 'react';
+import { type ReactElement, useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ScrollViewInstance } from 'react-native';
 
 import { MockActionBar } from './MockActionBar';
 import { MockQuestion } from './MockQuestion';
@@ -26,6 +27,8 @@ import { useAppDispatch } from '../../store/hooks';
 import { openMockQuestion, toggleMockFlag } from '../../store/thunks/mocks';
 import { ExamToolsButton } from '../shared/examTools/ExamToolsButton';
 
+type DialogName = 'grid' | 'submitIncomplete' | 'submitComplete';
+
 type Props = { attempt: MockAttempt; onSubmit: () => void };
 
 export function MockSession({ attempt, onSubmit }: Props): ReactElement {
@@ -34,7 +37,8 @@ export function MockSession({ attempt, onSubmit }: Props): ReactElement {
   const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
   const { isTwoPane } = useLayout();
-  const [dialogName, setDialogName] = useState<'grid' | 'confirmation' | null>(null);
+  const [dialogName, setDialogName] = useState<DialogName | null>(null);
+  const gridScrollViewRef = useRef<ScrollViewInstance>(null);
 
   const openQuestion = useCallback(
     (questionIndex: number) => {
@@ -50,12 +54,19 @@ export function MockSession({ attempt, onSubmit }: Props): ReactElement {
   const isFlagged = attempt.flags[currentIndex];
   useAnnouncement(position);
 
-  const grid = <QuestionGrid attempt={attempt} onOpen={openQuestion} />;
+  const closeDialog = (): void => setDialogName(null);
+  const submitDialogName = unansweredCount > 0 ? 'submitIncomplete' : 'submitComplete';
+  // A rotation moves an open grid from the sheet to the right pane.
+  const visibleDialogName = isTwoPane && dialogName === 'grid' ? null : dialogName;
+
+  const grid = (
+    <QuestionGrid attempt={attempt} scrollViewRef={gridScrollViewRef} onOpen={openQuestion} />
+  );
   const submitButton = (
     <PillButton
       variant={unansweredCount > 0 ? 'secondary' : 'primary'}
       title={t('mock.submit')}
-      onPress={unansweredCount > 0 ? () => setDialogName('confirmation') : onSubmit}
+      onPress={unansweredCount > 0 ? () => setDialogName('submitIncomplete') : onSubmit}
     />
   );
   const flagButton = (
@@ -67,10 +78,16 @@ export function MockSession({ attempt, onSubmit }: Props): ReactElement {
     />
   );
 
-  // One Dialog shows both, because iOS cannot present a modal while it dismisses another.
+  // One Dialog shows them all, because iOS cannot present a modal while it dismisses another.
   const dialogs = {
-    grid: { isSheet: true, title: t('mock.grid.title'), children: grid, footer: submitButton },
-    confirmation: {
+    grid: {
+      isSheet: true,
+      title: t('mock.grid.title'),
+      children: grid,
+      contentRef: gridScrollViewRef,
+      footer: submitButton,
+    },
+    submitIncomplete: {
       title: t('mock.confirmation.title', { count: unansweredCount }),
       children: <AppText>{t('mock.confirmation.message')}</AppText>,
       footer: (
@@ -81,6 +98,16 @@ export function MockSession({ attempt, onSubmit }: Props): ReactElement {
             onPress={() => openQuestion(attempt.answers.indexOf(null))}
           />
           <PillButton title={t('mock.confirmation.submit')} onPress={onSubmit} />
+        </ButtonRow>
+      ),
+    },
+    submitComplete: {
+      title: t('mock.confirmation.completeTitle'),
+      children: <AppText>{t('mock.confirmation.completeMessage')}</AppText>,
+      footer: (
+        <ButtonRow>
+          <PillButton variant="secondary" title={t('common.cancel')} onPress={closeDialog} />
+          {submitButton}
         </ButtonRow>
       ),
     },
@@ -109,7 +136,7 @@ export function MockSession({ attempt, onSubmit }: Props): ReactElement {
         }
         right={
           isTwoPane && (
-            <ScrollBody pane="right">
+            <ScrollBody ref={gridScrollViewRef} pane="right">
               <Card>
                 {grid}
                 {submitButton}
@@ -122,10 +149,11 @@ export function MockSession({ attempt, onSubmit }: Props): ReactElement {
             attempt={attempt}
             onOpenQuestion={openQuestion}
             onOpenGrid={() => setDialogName('grid')}
+            onFinish={() => setDialogName(isTwoPane ? submitDialogName : 'grid')}
           />
         }
       />
-      {dialogName && <Dialog {...dialogs[dialogName]} onClose={() => setDialogName(null)} />}
+      {visibleDialogName && <Dialog {...dialogs[visibleDialogName]} onClose={closeDialog} />}
     </Screen>
   );
 }

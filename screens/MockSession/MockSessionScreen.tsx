@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { MockSession } from './MockSession';
+import { createMockResultAction } from '../../navigation/createMockResultAction';
 import type { ScreenProps } from '../../navigation/types';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectActiveMock } from '../../store/selectors/mocks';
@@ -16,7 +17,7 @@ export function MockSessionScreen({
 
   function handleSubmit(): void {
     dispatch(submitMock(attemptId));
-    navigation.replace('MockResult', { attemptId, isJustSubmitted: true });
+    navigation.dispatch(state => createMockResultAction(state, attemptId));
   }
 
   return attempt ? <MockSession attempt={attempt} onSubmit={handleSubmit} /> : null;

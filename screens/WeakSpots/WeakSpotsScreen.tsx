@@ -1,18 +1,29 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { Question } from '../../domain/types/content';
 import type { ScreenProps } from '../../navigation/types';
 import { useAppSelector } from '../../store/hooks';
 import { selectWeakSpots } from '../../store/selectors/queues';
 import { EmptyQueueScreen } from '../shared/question/EmptyQueueScreen';
 import { QuestionStep } from '../shared/question/QuestionStep';
 
-export function WeakSpotsScreen({ navigation }: ScreenProps<'WeakSpots'>): ReactElement {
+type Step = { index: number; question: Question | undefined };
+
+export function WeakSpotsScreen({ route }: ScreenProps<'WeakSpots'>): ReactElement {
   const { t } = useTranslation();
   const weakSpots = useAppSelector(selectWeakSpots);
   const [initialCount] = useState(weakSpots.length);
+  const [priorityQuestions] = useState(() =>
+    weakSpots.filter(question => route.params?.priorityQuestionIds.includes(question.id)),
+  );
+
+  function createStep(index: number): Step {
+    return { index, question: priorityQuestions[index] ?? weakSpots[0] };
+  }
+
   // The question stays on screen for its feedback after the answer has moved it in the queue.
-  const [step, setStep] = useState({ index: 0, question: weakSpots[0] });
+  const [step, setStep] = useState(createStep(0));
   const title = t('common.area.weakSpots');
 
   if (!step.question) {
@@ -36,7 +47,7 @@ export function WeakSpotsScreen({ navigation }: ScreenProps<'WeakSpots'>): React
       mode="weak"
       title={title}
       progress={progress}
-      onNext={() => setStep({ index: step.index + 1, question: weakSpots[0] })}
+      onNext={() => setStep(createStep(step.index + 1))}
     />
   );
 }

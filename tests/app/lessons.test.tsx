@@ -24,10 +24,14 @@ import { launchApp, launchPaidApp, relaunchApp } from '../support/launchApp';
 
 const FIRST_LESSON_TITLE = 'Lesson core-alpha 1';
 
-async function finishFirstLesson(option: string) {
+async function answerFirstQuiz(option: string) {
   await openLesson(FIRST_LESSON_TITLE);
   await startQuiz();
   await answerQuestions(3, option);
+}
+
+async function finishFirstLesson(option: string) {
+  await answerFirstQuiz(option);
   await pressButton('Back to Learn');
 }
 
@@ -57,6 +61,54 @@ describe('a lesson', () => {
     await finishFirstLesson(WRONG_OPTION);
 
     expect(screen.getByText('Done · Quiz 3 of 3')).toBeOnTheScreen();
+  });
+
+  it.each([
+    [3, 60],
+    [2, 20],
+  ])('closed on the feedback of question %i of 3 earns %i XP', async (number, expectedXp) => {
+    await launchApp();
+    await openLesson(FIRST_LESSON_TITLE);
+    await startQuiz();
+    await answerQuestions(number - 1);
+    await pressRadio(CORRECT_OPTION);
+
+    await closeToHome();
+
+    expect(getShownXp()).toBe(expectedXp);
+  });
+
+  it('includes its 30 XP in the summary of a first completion', async () => {
+    await launchApp();
+
+    await answerFirstQuiz(WRONG_OPTION);
+
+    expect(screen.getByText('+30')).toBeOnTheScreen();
+  });
+
+  it('celebrates a perfect quiz', async () => {
+    await launchApp();
+
+    await answerFirstQuiz(CORRECT_OPTION);
+
+    expect(screen.queryAllByTestId('celebration-particle')).not.toHaveLength(0);
+  });
+
+  it('does not celebrate a quiz with no correct answer', async () => {
+    await launchApp();
+
+    await answerFirstQuiz(WRONG_OPTION);
+
+    expect(screen.queryAllByTestId('celebration-particle')).toHaveLength(0);
+  });
+
+  it('labels a card "Página" in Spanish', async () => {
+    await launchApp({ settings: { locale: 'es' } });
+    await pressTab('Aprender');
+
+    await pressButton(/^Lesson core-alpha 1/);
+
+    expect(screen.getByText('Página 1 de 3')).toBeOnTheScreen();
   });
 
   it('keeps its card through rotation', async () => {
@@ -95,6 +147,41 @@ describe('a lesson', () => {
 
     expect(getShownStem()).toBe(expectedStem);
     expect(screen.getByText('Not quite')).toBeOnTheScreen();
+  });
+});
+
+describe('Back to Learn after a Type II lesson opened from Home', () => {
+  beforeEach(async () => {
+    const at = TEST_START_TIME.toISOString();
+    await launchApp({
+      events: [{ type: 'lessonCardViewed', lessonId: 't2-beta-l1', cardIndex: 0, at }],
+    });
+    // Mounts Learn at Core first.
+    await pressTab('Learn');
+    await pressTab('Home');
+    await pressButton(/^Continue lesson/);
+    await startQuiz();
+    await answerQuestions(3);
+    await pressButton('Back to Learn');
+  });
+
+  it('selects the section of the lesson', () => {
+    expect(screen.getByRole('tab', { name: 'Type II' })).toBeSelected();
+  });
+
+  it('selects the unit of the lesson', async () => {
+    await rotateToLandscape();
+
+    expect(queryButton(/^Lesson t2-beta 1/)).toBeOnTheScreen();
+  });
+
+  it('keeps a later section choice through a tab change', async () => {
+    await pressTab('Type I');
+
+    await pressTab('Home');
+    await pressTab('Learn');
+
+    expect(screen.getByRole('tab', { name: 'Type I' })).toBeSelected();
   });
 });
 

@@ -1,6 +1,5 @@
 import { screen } from '@testing-library/react-native';
 
-import type { ProgressEvent } from '../../domain/types/events';
 import {
   changeSetting,
   doubleTapControl,
@@ -15,12 +14,7 @@ import { rotateToLandscape } from '../support/device';
 import { buildMockInProgress, buildSubmittedMock } from '../support/fixtureHistory';
 import { fixturePack } from '../support/fixturePack';
 import { launchApp, launchPaidApp } from '../support/launchApp';
-
-async function openResult(events: ProgressEvent[]) {
-  await launchPaidApp({ events });
-  await pressButton('Mock Exams');
-  await pressButton(/ mock.*(Pass|Fail)$/);
-}
+import { openMockResult } from '../support/mockActions';
 
 describe('starting a mock', () => {
   it('lists the visible sections, without the Universal mock for another target', async () => {
@@ -98,7 +92,7 @@ describe('starting over', () => {
 
 describe('a mock result', () => {
   it('starts Weak Spots with the unanswered questions on Retry missed', async () => {
-    await openResult(buildSubmittedMock('core', [20]));
+    await openMockResult(buildSubmittedMock('core', [20]));
 
     await pressButton('Retry missed');
 
@@ -106,7 +100,7 @@ describe('a mock result', () => {
   });
 
   it('links a missed unit to its lesson', async () => {
-    await openResult(buildSubmittedMock('core', [0]));
+    await openMockResult(buildSubmittedMock('core', [0]));
 
     await pressButton(/^Unit core-beta/);
 
@@ -114,14 +108,14 @@ describe('a mock result', () => {
   });
 
   it('names no card for a section mock', async () => {
-    await openResult(buildSubmittedMock('core', [25]));
+    await openMockResult(buildSubmittedMock('core', [25]));
 
     expect(queryHeading('You passed')).toBeOnTheScreen();
     expect(screen.queryByText(/would earn/)).toBeNull();
   });
 
   it('notes the open-book pass mark for Type I', async () => {
-    await openResult(buildSubmittedMock('t1', [18]));
+    await openMockResult(buildSubmittedMock('t1', [18]));
 
     expect(screen.getByText(/open-book.*21 of 25/)).toBeOnTheScreen();
   });
@@ -133,7 +127,7 @@ describe('a mock result', () => {
     [[17, 25, 25, 25], '3 of 4 passed', /would earn no card/],
     [[25, 17, 17, 17], '1 of 4 passed', /would earn no card/],
   ])('names the card for Universal scores %j', async (scores, expectedTitle, expectedCard) => {
-    await openResult(buildSubmittedMock('universal', scores));
+    await openMockResult(buildSubmittedMock('universal', scores));
 
     expect(queryHeading(expectedTitle)).toBeOnTheScreen();
     expect(screen.getByText(expectedCard)).toBeOnTheScreen();

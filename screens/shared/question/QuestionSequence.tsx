@@ -9,11 +9,19 @@ type Props = {
   questions: readonly Question[];
   mode: FeedbackMode;
   title: string;
+  /** Called when the last answer is recorded, while its feedback is still to be read. */
+  onLastAnswer?: (answers: AnsweredQuestion[]) => void;
   onFinish: (answers: AnsweredQuestion[]) => void;
 };
 
 /** Presents `questions` in order, then calls `onFinish` with the answers. */
-export function QuestionSequence({ questions, mode, title, onFinish }: Props): ReactElement | null {
+export function QuestionSequence({
+  questions,
+  mode,
+  title,
+  onLastAnswer,
+  onFinish,
+}: Props): ReactElement | null {
   const { t } = useTranslation();
   const [answers, setAnswers] = useState<AnsweredQuestion[]>([]);
   const question = questions[answers.length];
@@ -22,6 +30,10 @@ export function QuestionSequence({ questions, mode, title, onFinish }: Props): R
   const number = answers.length + 1;
   const total = questions.length;
   const progress = { fraction: number / total, text: t('common.countOf', { number, total }) };
+
+  function handleAnswer(answer: AnsweredQuestion): void {
+    if (number === total) onLastAnswer?.([...answers, answer]);
+  }
 
   function handleNext(answer: AnsweredQuestion): void {
     const updatedAnswers = [...answers, answer];
@@ -36,6 +48,7 @@ export function QuestionSequence({ questions, mode, title, onFinish }: Props): R
       mode={mode}
       title={title}
       progress={progress}
+      onAnswer={handleAnswer}
       onNext={handleNext}
     />
   );

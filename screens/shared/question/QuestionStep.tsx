@@ -40,11 +40,19 @@ type Props = {
   mode: FeedbackMode;
   title: string;
   progress: { fraction: number; text: string };
+  onAnswer?: (answer: AnsweredQuestion) => void;
   onNext: (answer: AnsweredQuestion) => void;
 };
 
 /** The screen for one question with instant feedback. Give each presentation its own `key`. */
-export function QuestionStep({ question, mode, title, progress, onNext }: Props): ReactElement {
+export function QuestionStep({
+  question,
+  mode,
+  title,
+  progress,
+  onAnswer,
+  onNext,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
@@ -68,6 +76,7 @@ export function QuestionStep({ question, mode, title, progress, onNext }: Props)
     if (!dispatch(recordAnswer({ answerId, question, mode, correct }))) return;
     setChosenIndex(optionIndex);
     playHaptic(correct ? 'success' : 'error');
+    onAnswer?.({ ...answer, chosenIndex: optionIndex, verdict: getVerdict(question, optionIndex) });
   }
 
   const tag = t('common.pair', {
