@@ -3,10 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { formatReading } from './chartFormatting';
-import { OptionGrid } from './OptionGrid';
-import type { ChartInput } from './toolState';
 import { AppText } from '../../../components/AppText';
+import { RadioPills } from '../../../components/RadioPills';
 import { RoundButton } from '../../../components/RoundButton';
 import { TextField } from '../../../components/TextField';
 import { MIN_TOUCH_SIZE, spacing } from '../../../consts/layout';
@@ -15,6 +13,8 @@ import { READING_UNITS } from '../../../domain/reference/readings';
 import type { Lookup } from '../../../domain/reference/saturation';
 import { useLayout } from '../../../hooks/useLayout';
 import { usePaneWidth } from '../../../hooks/usePaneWidth';
+import { formatReading } from './chartFormatting';
+import type { ChartInput } from './toolState';
 
 /** In a short window the two controls share a row, which keeps the result in view. */
 const INLINE_MIN_PANE_WIDTH = 340;
@@ -49,14 +49,15 @@ export function LookupField({ input, lookup, onChange }: Props): ReactElement {
     <View style={[styles.controls, isInline && styles.row]}>
       <View style={[styles.units, isInline && styles.inlineUnits]}>
         <AppText variant="captionStrong">{t('reference.chart.inputUnit')}</AppText>
-        <OptionGrid
+        <RadioPills
+          accent="blue"
           label={t('reference.chart.inputUnit')}
           choices={READING_UNITS.map(value => ({
             value,
             label: t(`reference.chart.unit.${value}`),
           }))}
           value={input.unit}
-          minOptionWidth={isInline ? MIN_TOUCH_SIZE : undefined}
+          minPillWidth={isInline ? MIN_TOUCH_SIZE : '30%'}
           onChange={unit => onChange({ ...input, unit })}
         />
       </View>

@@ -4,9 +4,9 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { OptionGrid } from './OptionGrid';
 import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
+import { RadioPills } from '../../../components/RadioPills';
 import { Row, Stack } from '../../../components/Stack';
 import { Touchable } from '../../../components/Touchable';
 import { MIN_TOUCH_SIZE, radii, spacing } from '../../../consts/layout';
@@ -42,7 +42,9 @@ export function RefrigerantPicker({ refrigerantIds, value, onChange }: Props): R
         </Row>
       </Touchable>
       {isExpanded && (
-        <OptionGrid
+        <RadioPills
+          accent="blue"
+          minPillWidth="30%"
           label={t('reference.chart.refrigerant')}
           choices={refrigerantIds.map(id => ({ value: id, label: id }))}
           value={value}
