@@ -79,8 +79,8 @@ export const reference = {
     gwp: 'GWP',
     pressureClass: 'Clase de presión',
     pressure: { low: 'Baja', medium: 'Media', high: 'Alta', veryHigh: 'Muy alta' },
-    oil: 'Aceite',
-    status: 'Situación',
+    oil: 'Lubricante',
+    status: 'Estado legal',
     sources: 'Fuentes',
     sourcesNote:
       'La clase de seguridad, el aceite y los valores de ODP o GWP que estas reglas no incluyen vienen de referencias de la industria.',
