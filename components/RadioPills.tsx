@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { MIN_TOUCH_SIZE, radii, spacing } from '../consts/layout';
-import type { AccentName } from '../consts/palette';
-import { usePalette } from '../hooks/usePalette';
 import { AppText } from './AppText';
 import type { Choice } from './PillTabs';
 import { Touchable } from './Touchable';
+import { MIN_TOUCH_SIZE, radii, spacing } from '../consts/layout';
+import type { AccentName } from '../consts/palette';
+import { usePalette } from '../hooks/usePalette';
 
 export type RadioPillsProps<Value> = {
   label: string;

@@ -3,6 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { formatReading } from './chartFormatting';
+import type { ChartInput } from './toolState';
 import { AppText } from '../../../components/AppText';
 import { RadioPills } from '../../../components/RadioPills';
 import { RoundButton } from '../../../components/RoundButton';
@@ -13,8 +15,6 @@ import { READING_UNITS } from '../../../domain/reference/readings';
 import type { Lookup } from '../../../domain/reference/saturation';
 import { useLayout } from '../../../hooks/useLayout';
 import { usePaneWidth } from '../../../hooks/usePaneWidth';
-import { formatReading } from './chartFormatting';
-import type { ChartInput } from './toolState';
 
 /** In a short window the two controls share a row, which keeps the result in view. */
 const INLINE_MIN_PANE_WIDTH = 340;
