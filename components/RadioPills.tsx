@@ -68,6 +68,6 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     justifyContent: 'center',
     minHeight: MIN_TOUCH_SIZE,
-    paddingHorizontal: 7,
+    paddingHorizontal: spacing.sm,
   },
 });
