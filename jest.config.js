@@ -39,6 +39,8 @@ function createNativeProject(platform, testMatch) {
 // the Android preset as well.
 module.exports = {
   testTimeout: 120_000,
+  // Each app-level test file loads the whole app, so a worker's heap grows from file to file.
+  workerIdleMemoryLimit: '1.5GB',
   projects: [
     { ...sharedOptions, displayName: 'node', testMatch: ['**/*.test.ts'] },
     createNativeProject('ios', ['**/*.test.tsx']),

@@ -17,7 +17,9 @@ async function resumeMock(examId: MockExamId, questionNumber: number) {
 
 async function emitSectionLayouts() {
   for (const [name, y] of Object.entries(SECTION_OFFSETS)) {
-    await fireEvent(screen.getByRole('heading', { name }), 'layout', {
+    let section = screen.getByRole('heading', { name });
+    while (!section.props.onLayout) section = section.parent!;
+    await fireEvent(section, 'layout', {
       nativeEvent: { layout: { y } },
     });
   }

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import {
   answerQuestions,
@@ -7,10 +7,11 @@ import {
   pressButtons,
   queryButton,
 } from '../support/actions';
-import { advanceTime, rotateToLandscape, rotateToPortrait } from '../support/device';
+import { rotateToLandscape, rotateToPortrait } from '../support/device';
 import { buildAnswers, buildSubmittedMock } from '../support/fixtureHistory';
 import { CORRECT_OPTION, WRONG_OPTION } from '../support/fixturePack';
 import { launchPaidApp } from '../support/launchApp';
+import { scrollListToIndex } from '../support/lists';
 import { openMockResult } from '../support/mockActions';
 
 const MOCK_EVENTS = buildSubmittedMock('t2', [22]);
@@ -56,16 +57,10 @@ it('labels misses "errores" in Spanish', async () => {
 });
 
 describe('Review answers, scrolled to question 14', () => {
-  /** The item height that FlashList's Jest setup reports. */
-  const ITEM_HEIGHT = 100;
-
   beforeEach(async () => {
     await openMockResult(MOCK_EVENTS);
     await pressButton('Review answers');
-    await fireEvent.scroll(screen.getByText('Question 1'), {
-      nativeEvent: { contentOffset: { x: 0, y: 13 * ITEM_HEIGHT } },
-    });
-    await advanceTime(1000);
+    await scrollListToIndex('Question 1', 13);
     await rotateToLandscape();
   });
 

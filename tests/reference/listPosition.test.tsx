@@ -1,14 +1,13 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 
 import { bundledReference } from '../../content/bundledReference';
 import { pressButton, typeText } from '../support/actions';
-import { advanceTime, rotateToLandscape } from '../support/device';
+import { rotateToLandscape } from '../support/device';
 import { fixtureReference } from '../support/fixtureReference';
 import { launchPaidApp } from '../support/launchApp';
+import { getScrollView, scrollListToIndex } from '../support/lists';
 import { openReferencePage } from '../support/referenceActions';
 
-/** The height that FlashList's Jest setup gives every item. */
-const ITEM_HEIGHT = 100;
 const SCROLL_INDEX = 8;
 
 const terms = bundledReference.loadGlossary().map(({ term }) => term.en);
@@ -21,19 +20,10 @@ const PAGE_TITLES: [string, string[]][] = [
 
 beforeAll(() => void Object.assign(fixtureReference, bundledReference));
 
-function getScrollView(text: string) {
-  let element = screen.getByText(text);
-  while (element.type !== 'RCTScrollView') element = element.parent!;
-  return element;
-}
-
 async function openAndScrollPage(pageName: string, firstTitle: string) {
   await launchPaidApp();
   await openReferencePage(pageName);
-  await fireEvent.scroll(getScrollView(firstTitle), {
-    nativeEvent: { contentOffset: { x: 0, y: SCROLL_INDEX * ITEM_HEIGHT } },
-  });
-  await advanceTime(1000);
+  await scrollListToIndex(firstTitle, SCROLL_INDEX);
 }
 
 it.each(PAGE_TITLES)('keeps the position of %s through a rotation', async (pageName, titles) => {
