@@ -13,6 +13,7 @@ import type { Refrigerant } from '../../domain/reference/types';
 import { useAppSelector } from '../../store/hooks';
 import { selectLocale } from '../../store/selectors/base';
 import { CitationLink } from '../shared/CitationLink';
+import { formatRefrigerantTitle } from '../shared/reference/formatRefrigerantTitle';
 import { RefrigerantProperties } from '../shared/reference/RefrigerantProperties';
 
 const FAMILY_ACCENTS: Record<Refrigerant['family'], AccentName> = {
@@ -27,7 +28,7 @@ const FAMILY_ACCENTS: Record<Refrigerant['family'], AccentName> = {
 };
 
 export function RefrigerantCard({ refrigerant }: { refrigerant: Refrigerant }): ReactElement {
-  const { id, commonName, family } = refrigerant;
+  const { id, family } = refrigerant;
   const { t } = useTranslation();
   const locale = useAppSelector(selectLocale);
   const [areSourcesShown, setAreSourcesShown] = useRecyclingState(false, [id]);
@@ -36,7 +37,7 @@ export function RefrigerantCard({ refrigerant }: { refrigerant: Refrigerant }): 
     <Card>
       <Row spread wrap>
         <AppText role="heading" variant="number">
-          {commonName ? t('common.pair', { first: id, second: commonName[locale] }) : id}
+          {formatRefrigerantTitle(t, refrigerant, locale)}
         </AppText>
         <StatusPill
           text={t(`reference.refrigerants.family.${family}`)}

@@ -18,6 +18,7 @@ import type { SearchItem } from '../../domain/reference/searchDocuments';
 import { useUnitTitle } from '../../hooks/useUnitTitle';
 import { useAppSelector } from '../../store/hooks';
 import { selectLocale } from '../../store/selectors/base';
+import { formatRefrigerantTitle } from '../shared/reference/formatRefrigerantTitle';
 
 const KIND_STYLES: Record<SearchItem['kind'], AreaStyle> = {
   term: REFERENCE_PAGE_STYLES.glossary,
@@ -48,8 +49,8 @@ function useHitHeading({ item, isLocked }: SearchHit): { title: string; topic?: 
     case 'ruleChange':
       return { title: item.ruleChange.topic[locale] };
     case 'refrigerant': {
-      const { id, commonName, family } = item.refrigerant;
-      const title = commonName ? t('common.pair', { first: id, second: commonName[locale] }) : id;
+      const { family } = item.refrigerant;
+      const title = formatRefrigerantTitle(t, item.refrigerant, locale);
       return { title, topic: isLocked ? undefined : t(`reference.refrigerants.family.${family}`) };
     }
     case 'question':
